@@ -1,0 +1,3 @@
+import type { Translation } from '@/i18n/Translation';
+
+export const presets: Translation<'presets'> = {};

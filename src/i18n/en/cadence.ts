@@ -1,0 +1,1 @@
+export const cadence = {} as const;
