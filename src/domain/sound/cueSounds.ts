@@ -43,7 +43,7 @@ export const CUE_SOUNDS: Readonly<Record<CueSoundId, SoundParameters>> = {
   // One short partial with no strike, which is quieter than the instruments at the same peak.
   restEndTick: {
     durationSec: 0.05,
-    components: createPartials(660, [[1, 1, 0.06]]),
+    components: createPartials(660, [[1, 1, 0.05]]),
   },
   workChime: {
     durationSec: 0.65,

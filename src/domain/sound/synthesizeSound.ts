@@ -14,8 +14,8 @@ const PITCH_RATIOS: Record<ClickPitch, number> = {
 /** -1 dBFS. */
 const PEAK_AMPLITUDE = 10 ** (-1 / 20);
 
-/** The highest frequency that is rendered, as a share of the sample rate: just below Nyquist. */
-const MAX_FREQUENCY_RATIO = 0.45;
+/** The highest frequency that is rendered, as a share of the sample rate: below Nyquist, with room for a noise band. */
+const MAX_FREQUENCY_RATIO = 0.42;
 
 const DC_CUTOFF_HZ = 30;
 const NOISE_SEED = 1_234_567;
@@ -27,13 +27,15 @@ function addComponent(
   sampleRateHz: number,
   seed: number,
 ): void {
-  const maxFrequencyHz = MAX_FREQUENCY_RATIO * sampleRateHz;
-  const frequencyHz = component.frequencyHz * pitchRatio;
+  // The limit applies before transposition, so all pitches of a sound have the same components.
+  const maxFrequencyHz =
+    (MAX_FREQUENCY_RATIO * sampleRateHz) / PITCH_RATIOS.downbeat;
+  const frequencyHz =
+    Math.min(component.frequencyHz, maxFrequencyHz) * pitchRatio;
   switch (component.type) {
     case 'partial':
-      if (frequencyHz <= maxFrequencyHz) {
-        addPartial(output, { ...component, frequencyHz }, sampleRateHz);
-      }
+      if (component.frequencyHz > maxFrequencyHz) return;
+      addPartial(output, { ...component, frequencyHz }, sampleRateHz);
       return;
     case 'sweep': {
       const startFrequencyHz = component.startFrequencyHz * pitchRatio;
@@ -44,16 +46,8 @@ function addComponent(
       );
       return;
     }
-    case 'noise': {
-      // At a low sample rate the band moves down for all pitches alike, which keeps their intervals.
-      const limitHz = (maxFrequencyHz * pitchRatio) / PITCH_RATIOS.downbeat;
-      addNoise(
-        output,
-        { ...component, frequencyHz: Math.min(frequencyHz, limitHz) },
-        sampleRateHz,
-        seed,
-      );
-    }
+    case 'noise':
+      addNoise(output, { ...component, frequencyHz }, sampleRateHz, seed);
   }
 }
 
