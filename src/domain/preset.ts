@@ -18,3 +18,14 @@ export const presetSchema = z.object({
 });
 
 export type Preset = z.infer<typeof presetSchema>;
+
+export const MAX_PRESET_NAME_LENGTH = 40;
+
+export type PresetNameError = 'empty' | 'tooLong';
+
+/** Checks the trimmed `name`. Length is in UTF-16 code units, like a text field's `maxLength`. */
+export function validatePresetName(name: string): PresetNameError | null {
+  const { length } = name.trim();
+  if (length === 0) return 'empty';
+  return length > MAX_PRESET_NAME_LENGTH ? 'tooLong' : null;
+}

@@ -26,3 +26,11 @@ export const appSettingsSchema = z.object({
 export type AppSettings = z.infer<typeof appSettingsSchema>;
 
 export const DEFAULT_APP_SETTINGS: AppSettings = appSettingsSchema.parse({});
+
+/** True when every preference has its default. `lastTapTimes` is not a preference. */
+export function hasDefaultPreferences(settings: AppSettings): boolean {
+  return appSettingsSchema
+    .keyof()
+    .options.filter(key => key !== 'lastTapTimes')
+    .every(key => settings[key] === DEFAULT_APP_SETTINGS[key]);
+}
