@@ -9,3 +9,7 @@ export const START_DELAY_SEC = 0.15;
 
 /** Audio this close to the played position is never rewritten. */
 export const REWRITE_MARGIN_SEC = 0.15;
+
+export function getChunkFrameCount(sampleRateHz: number): number {
+  return Math.round(CHUNK_SEC * sampleRateHz);
+}
