@@ -1,0 +1,65 @@
+import { buildCadenceProgram } from '@/domain/cadence/buildCadenceProgram';
+import type { CadencePlan } from '@/domain/cadence/cadencePlan';
+import { toLocalDate } from '@/domain/history/localDate';
+import type { EndReason, Session } from '@/domain/history/session';
+import { buildMetronomeProgram } from '@/domain/metronome/buildMetronomeProgram';
+import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
+import { CURRENT_RECORD_ID } from '@/domain/preset';
+import { createSegmentWindow } from '@/domain/timeline/createSegmentWindow';
+import { roundWithTolerance } from '@/domain/timeline/rounding';
+
+/** A session without its id and dates. */
+export type SessionResult = Omit<
+  Session,
+  'id' | 'startedAt' | 'endedAt' | 'localDate'
+>;
+
+/** Plays `source` on the app's own timeline until it ends or until `stopSec`. */
+export function simulateSession(
+  source: MetronomeConfig | CadencePlan,
+  stopSec: number,
+  stopReason: EndReason = 'stopped',
+): SessionResult {
+  const program =
+    'bpm' in source
+      ? buildMetronomeProgram(source, { countInMeasures: 0 })
+      : buildCadenceProgram(source);
+  const segments = createSegmentWindow(program.timeline);
+  const lastSegment = segments.getSegmentAt(stopSec);
+  const totals = segments.getTotalsAt(stopSec);
+  const endReason = lastSegment.segmentType === 'end' ? 'finished' : stopReason;
+  return {
+    tool: program.tool,
+    mode: source.mode,
+    activeSec: roundWithTolerance(totals.activeSec),
+    avgRate: Math.round((totals.workRateSec / totals.workSec) * 10) / 10,
+    peakRate: totals.peakRate,
+    beats: totals.beatCount,
+    steps:
+      program.tool === 'cadence' ? roundWithTolerance(totals.stepCount) : null,
+    completed:
+      endReason === 'finished' ||
+      (endReason === 'stopped' && stopSec >= lastSegment.completionSec),
+    endReason,
+    configSnapshot: JSON.stringify({
+      ...source,
+      id: CURRENT_RECORD_ID,
+      presetId: source.name === null ? null : source.id,
+    }),
+  };
+}
+
+/** The id has the length of a UUID, so that the stored size is realistic. */
+export function scheduleSession(
+  result: SessionResult,
+  startedAt: Date,
+): Session {
+  const startMs = startedAt.getTime();
+  return {
+    id: `00000000-0000-4000-8000-${startMs.toString(16).padStart(12, '0')}`,
+    startedAt: startedAt.toISOString(),
+    endedAt: new Date(startMs + result.activeSec * 1000).toISOString(),
+    localDate: toLocalDate(startedAt),
+    ...result,
+  };
+}
