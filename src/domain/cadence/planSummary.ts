@@ -1,8 +1,9 @@
+import { parseConfigSnapshot } from '@/domain/history/configSnapshot';
 import { roundWithTolerance } from '@/domain/timeline/rounding';
 import type { PlannedPhase } from '@/domain/timeline/segment';
 
 import { listCadencePhases } from './cadencePhases';
-import { type CadencePlan, cadencePlanSchema } from './cadencePlan';
+import type { CadencePlan } from './cadencePlan';
 
 export type PlanSummary = {
   /** `null` for a run without an end, as is `stepCount`. */
@@ -35,9 +36,6 @@ export function summarizePlan(plan: CadencePlan): PlanSummary {
 export function summarizePlanSnapshot(
   configSnapshot: string,
 ): PlanSummary | null {
-  try {
-    return summarizePlan(cadencePlanSchema.parse(JSON.parse(configSnapshot)));
-  } catch {
-    return null;
-  }
+  const snapshot = parseConfigSnapshot({ tool: 'cadence', configSnapshot });
+  return snapshot?.tool === 'cadence' ? summarizePlan(snapshot.plan) : null;
 }

@@ -30,3 +30,34 @@ export const SILENT_PATTERN: ClickPattern = {
   clicks: [],
   lanes: [],
 };
+
+/** One click per beat, such as a count-in or a run's step. */
+export function buildPulsePattern(
+  beatsPerMeasure: number,
+  getSound: (beatInMeasure: number) => ClickSound,
+): ClickPattern {
+  const clicks = Array.from({ length: beatsPerMeasure }, (_, offsetBeats) => ({
+    ...getSound(offsetBeats),
+    offsetBeats,
+  }));
+  return {
+    ...SILENT_PATTERN,
+    beatsPerMeasure,
+    beatLevels: clicks.map(({ pitch }) =>
+      pitch === 'normal' ? 'normal' : 'accent',
+    ),
+    clicks,
+  };
+}
+
+/** Every sound peaks at the same level, so these gains alone set the balance. */
+export const GAINS = {
+  accent: 1,
+  normal: 0.65,
+  subdivision: 0.35,
+  /** Half of `accent`, so that two coinciding layers do not clip. */
+  polyLayer: 0.5,
+  countIn: 0.8,
+  step: 1,
+  chime: 1,
+} as const;

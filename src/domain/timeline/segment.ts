@@ -1,7 +1,7 @@
 import type { CueSoundId } from '@/domain/sound/soundId';
 
 import { type ClickPattern, SILENT_PATTERN } from './clickPattern';
-import { ceilWithTolerance, floorWithTolerance } from './rounding';
+import { floorWithTolerance } from './rounding';
 
 /** `end` follows the last segment of a finite timeline. It is endless and counts for nothing. */
 export type SegmentType = 'countIn' | 'work' | 'rest' | 'fermata' | 'end';
@@ -13,7 +13,7 @@ export type PlannedPhase = {
   durationSec: number;
 };
 
-export type Cue = { timeSec: number; soundId: CueSoundId };
+export type Cue = { timeSec: number; soundId: CueSoundId; gain: number };
 
 /** A set, rest, ramp step, loop repeat or fermata. A live edit splits it into several segments. */
 type Phase = {
@@ -71,6 +71,13 @@ export function getBeatAt(segment: Segment, timeSec: number): number {
   return segment.startBeat + ((timeSec - segment.startSec) * segment.rate) / 60;
 }
 
+/** Like `getBeatAt`, but stops advancing where the segment or its pattern ends. */
+export function getPatternBeatAt(segment: Segment, timeSec: number): number {
+  const { startSec, endSec, patternEndSec } = segment;
+  const limitSec = Math.min(timeSec, endSec, patternEndSec);
+  return getBeatAt(segment, Math.max(startSec, limitSec));
+}
+
 /** Requires `segment.rate > 0`. */
 export function getBeatTimeSec(segment: Segment, beat: number): number {
   return segment.startSec + ((beat - segment.startBeat) * 60) / segment.rate;
@@ -79,11 +86,12 @@ export function getBeatTimeSec(segment: Segment, beat: number): number {
 /** The first beat at or after `timeSec`, or the segment's end if that is earlier. */
 export function getNextBeatSec(segment: Segment, timeSec: number): number {
   if (segment.rate === 0) return segment.endSec;
-  const beat = ceilWithTolerance(getBeatAt(segment, timeSec));
-  return Math.min(getBeatTimeSec(segment, beat), segment.endSec);
+  const beat = floorWithTolerance(getBeatAt(segment, timeSec));
+  const nextBeat = getBeatTimeSec(segment, beat) < timeSec ? beat + 1 : beat;
+  return Math.min(getBeatTimeSec(segment, nextBeat), segment.endSec);
 }
 
-export type MeasurePosition = { measureIndex: number; beatInMeasure: number };
+type MeasurePosition = { measureIndex: number; beatInMeasure: number };
 
 export function locateBeat(segment: Segment, beat: number): MeasurePosition {
   const { beatsPerMeasure } = segment.pattern;

@@ -1,0 +1,139 @@
+import { launchPlayback } from '@test/launchPlayback';
+import {
+  buildConfig,
+  buildPlan,
+  SHORT_RAMP_CONFIG,
+} from '@test/playbackFixtures';
+
+const slowConfig = buildConfig({ bpm: 60 });
+
+function playFor(durationSec: number, config = slowConfig) {
+  const app = launchPlayback();
+  app.startMetronome(config);
+  app.advanceSec(durationSec);
+  return app;
+}
+
+it('applies a tempo from the next beat', () => {
+  const app = playFor(1.3);
+  app.updateMetronome({ ...slowConfig, bpm: 120 });
+  app.advanceSec(1.8);
+  expect(app.getClickTimes()).toEqual([0, 1, 2, 2.5, 3]);
+});
+
+it('leaves a beat inside the rewrite margin unchanged', () => {
+  const app = playFor(1.9);
+  app.updateMetronome({ ...slowConfig, soundId: 'bell' });
+  app.advanceSec(1.2);
+  expect(app.getClickTimes('bell')).toEqual([3]);
+});
+
+it('continues the totals across a tempo change', () => {
+  const app = playFor(9.5);
+  app.updateMetronome({ ...slowConfig, bpm: 120 });
+  app.advanceSec(10.5);
+  app.stop();
+  expect(app.getSessions()).toMatchObject([
+    { activeSec: 20, beats: 30, avgRate: 90, peakRate: 120 },
+  ]);
+});
+
+it('applies a beat count from the next measure', () => {
+  const app = playFor(1.3);
+  app.updateMetronome({ ...slowConfig, beatsPerMeasure: 2 });
+  app.advanceSec(7);
+  const downbeats = app.clickEngine.playedClicks.filter(
+    click => click.pitch === 'downbeat',
+  );
+  expect(downbeats.map(click => click.timeSec)).toEqual([0, 4, 6, 8]);
+});
+
+it('rewrites the queue at most once per chunk and plays the last value', () => {
+  const app = playFor(1.3);
+  const cancelClicksFrom = jest.spyOn(app.clickEngine, 'cancelClicksFrom');
+  for (let bpm = 61; bpm <= 120; bpm++)
+    app.updateMetronome({ ...slowConfig, bpm });
+  expect(cancelClicksFrom).toHaveBeenCalledTimes(1);
+
+  app.advanceSec(1.3);
+  expect(cancelClicksFrom).toHaveBeenCalledTimes(2);
+  expect(app.getClickTimes()).toEqual([0, 1, 2, 2.5]);
+});
+
+it('applies the volume at once', () => {
+  const app = playFor(1);
+  app.updateMetronome({ ...slowConfig, volume: 0.3 });
+  expect(app.clickEngine.volume).toBe(0.3);
+});
+
+it('applies an edit made while paused', () => {
+  const app = playFor(1.9);
+  app.pause();
+  app.updateMetronome({ ...slowConfig, bpm: 120, volume: 0.3 });
+  app.resume();
+  app.advanceSec(1);
+  expect(app.getClickTimes()).toEqual([0, 1, 2, 2.5]);
+  expect(app.clickEngine.volume).toBe(0.3);
+});
+
+it('saves and stops when the mode changes', () => {
+  const app = playFor(6);
+  app.updateMetronome({ ...slowConfig, mode: 'poly' });
+  expect(app.getState().status).toBe('idle');
+  expect(app.getSessions()).toMatchObject([{ mode: 'regular', activeSec: 6 }]);
+});
+
+it('keeps playing the last valid configuration', () => {
+  const app = playFor(1, SHORT_RAMP_CONFIG);
+  app.updateMetronome({ ...SHORT_RAMP_CONFIG, rampEndBpm: 90 });
+  app.advanceSec(4);
+  expect(app.getPosition().rate).toBe(105);
+});
+
+it("keeps a ramp's schedule when its sound changes", () => {
+  const app = playFor(5.5, SHORT_RAMP_CONFIG);
+  app.updateMetronome({ ...SHORT_RAMP_CONFIG, soundId: 'clave' });
+  app.advanceSec(5);
+  expect(app.getClickTimes()).toEqual(
+    playFor(10.5, SHORT_RAMP_CONFIG).getClickTimes(),
+  );
+});
+
+it('finishes the measure when "Stop after" drops below it', () => {
+  const app = playFor(9.3);
+  app.updateMetronome({ ...slowConfig, measureLimit: 1 });
+  app.advanceSec(5);
+  expect(app.getSessions()).toMatchObject([{ activeSec: 12, beats: 12 }]);
+});
+
+it('applies a tempo set during a fermata to the next repeat', () => {
+  const loop = buildConfig({
+    mode: 'loopFermata',
+    loopMeasures: 1,
+    fermataSec: 3,
+  });
+  const app = playFor(2.5, loop);
+  app.updateMetronome({ ...loop, bpm: 60 });
+  app.advanceSec(4);
+  expect(app.getClickTimes().slice(4)).toEqual([5, 6]);
+});
+
+it("stores the edited configuration under the started preset's name", () => {
+  const app = playFor(6, { ...slowConfig, name: 'Etude' });
+  app.updateMetronome({ ...slowConfig, bpm: 72 });
+  app.stop();
+  expect(JSON.parse(app.getSessions()[0]!.configSnapshot)).toMatchObject({
+    name: 'Etude',
+    bpm: 72,
+  });
+});
+
+it('takes only the sound and the volume of an edited plan', () => {
+  const app = launchPlayback();
+  app.startCadence(buildPlan({ targetSpm: 120 }));
+  app.advanceSec(1.1);
+  app.updateCadence(buildPlan({ targetSpm: 200, soundId: 'clap', volume: 1 }));
+  app.advanceSec(1);
+  expect(app.getClickTimes('clap')).toEqual([1.5, 2]);
+  expect(app.clickEngine.volume).toBe(1);
+});
