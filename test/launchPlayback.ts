@@ -37,14 +37,11 @@ function launchController<LaunchServices extends Services>(
     getSettings: () => settings,
     t,
   });
-  const beatEvents: BeatEvent[] = [];
-  controller.onBeat(event => beatEvents.push(event));
 
   return {
     ...controller,
     ...services,
     playbackStore,
-    beatEvents,
     getState: playbackStore.getState,
     getPosition: () => {
       controller.updatePosition();
@@ -65,6 +62,10 @@ export function launchPlayback({
   storage = new InMemoryStorage(),
 }: LaunchOptions = {}) {
   const app = launchController(createTestServices({ storage }), settings);
+  const beatEvents: (BeatEvent & { clockSec: number })[] = [];
+  app.onBeat(event =>
+    beatEvents.push({ ...event, clockSec: app.clickEngine.now() }),
+  );
 
   function advanceSec(durationSec: number) {
     app.clock.advanceMs(durationSec * 1000);
@@ -73,6 +74,7 @@ export function launchPlayback({
 
   return {
     ...app,
+    beatEvents,
     advanceSec,
     /** Like `advanceSec`, with `updatePosition` on each frame as in the foreground. */
     advanceFramesSec: (durationSec: number) => {

@@ -1,4 +1,4 @@
-import { LOOKAHEAD_SEC } from '@/audio/audioTiming';
+import { CHUNK_SEC, LOOKAHEAD_SEC } from '@/audio/audioTiming';
 import { SETTINGS_RANGES } from '@/domain/settings/appSettings';
 import {
   createSegmentWindow,
@@ -6,6 +6,7 @@ import {
 } from '@/domain/timeline/createSegmentWindow';
 import type { Program } from '@/domain/timeline/program';
 import { TOLERANCE } from '@/domain/timeline/rounding';
+import { getNextBeatSec } from '@/domain/timeline/segment';
 import type { ClickEngine } from '@/services/ClickEngine';
 
 /** Played segments are kept this long, because the screen lags by the audio delay. */
@@ -18,8 +19,10 @@ export class Player {
   fromSec = 0;
   private isPlaying = false;
   private scheduledUntilSec = 0;
-  private hasPendingEdit = false;
-  private hasRewrittenInChunk = false;
+  /** True from a rewrite until a chunk ends without a pending edit. */
+  private isCoalescing = false;
+  /** The beat from which the pending edit is to apply. */
+  private pendingBeatSec: number | null = null;
 
   /** `onFailure` is called, with the player paused, when the output cannot start or be rewritten. */
   constructor(
@@ -36,10 +39,10 @@ export class Player {
     return Math.max(this.fromSec, this.engine.now() - delaySec);
   }
 
-  /** The earliest time that an edit can affect. */
-  getEditSec(): number {
-    if (!this.isPlaying) return this.fromSec;
-    return Math.max(this.fromSec, this.engine.getEarliestEditSec());
+  /** The first beat that an edit can affect. */
+  getEditBeatSec(): number {
+    const editSec = this.getEditSec();
+    return getNextBeatSec(this.segments.getSegmentAt(editSec), editSec);
   }
 
   play(mixWithOtherAudio: boolean): void {
@@ -51,10 +54,13 @@ export class Player {
     this.engine.pause();
     this.fromSec = this.getPositionSec();
     this.isPlaying = false;
-    if (this.hasPendingEdit) this.applyEdit();
+    if (this.pendingBeatSec !== null) this.applyEdit();
   }
 
-  /** Plays `program` from the next beat. Further calls within one chunk share a rewrite at its end. */
+  /**
+   * Plays `program` from the next beat. The first edit rewrites the queue at once. The rest of a
+   * series, such as a dial drag, share one rewrite per beat, in the last chunk that can change it.
+   */
   replaceProgram(program: Program): void {
     if (
       this.isPlaying &&
@@ -63,16 +69,28 @@ export class Player {
       this.engine.setVolume(program.source.volume);
     }
     this.program = program;
-    this.hasPendingEdit = true;
-    if (!this.isPlaying || !this.hasRewrittenInChunk) this.applyEdit();
+    if (this.isPlaying && this.isCoalescing) {
+      this.pendingBeatSec ??= this.getEditBeatSec();
+    } else {
+      this.applyEdit();
+    }
   }
 
   handleChunkEnded(): void {
     if (!this.isPlaying) return;
-    this.hasRewrittenInChunk = false;
-    if (this.hasPendingEdit) this.applyEdit();
+    const { pendingBeatSec } = this;
+    this.isCoalescing = pendingBeatSec !== null;
+    const isEditDue =
+      pendingBeatSec !== null &&
+      pendingBeatSec < this.getEditSec() + CHUNK_SEC + TOLERANCE;
+    if (isEditDue) this.applyEdit();
     else this.scheduleFrom(this.getPositionSec());
     this.segments.discardBefore(this.getPositionSec() - RETENTION_SEC);
+  }
+
+  private getEditSec(): number {
+    if (!this.isPlaying) return this.fromSec;
+    return Math.max(this.fromSec, this.engine.getEarliestEditSec());
   }
 
   private async startOutput(mixWithOtherAudio: boolean): Promise<void> {
@@ -83,18 +101,18 @@ export class Player {
     this.scheduledUntilSec = fromSec - TOLERANCE;
     this.scheduleFrom(fromSec);
     this.isPlaying = true;
-    this.hasRewrittenInChunk = false;
+    this.isCoalescing = false;
     await engine.startOutput({ fromSec, mixWithOtherAudio });
   }
 
   private applyEdit(): void {
     const { engine, program, segments } = this;
-    this.hasPendingEdit = false;
+    this.pendingBeatSec = null;
     if (!this.isPlaying) {
       segments.replaceTimeline(program.timeline, this.fromSec);
       return;
     }
-    this.hasRewrittenInChunk = true;
+    this.isCoalescing = true;
     try {
       // Synthesis takes time, so it precedes reading the clock.
       engine.prepareSounds(program.soundIds);

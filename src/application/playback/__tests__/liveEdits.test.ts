@@ -48,7 +48,7 @@ it('applies a beat count from the next measure', () => {
   expect(downbeats.map(click => click.timeSec)).toEqual([0, 4, 6, 8]);
 });
 
-it('rewrites the queue at most once per chunk and plays the last value', () => {
+it('merges a burst of edits into a second rewrite with the last value', () => {
   const app = playFor(1.3);
   const cancelClicksFrom = jest.spyOn(app.clickEngine, 'cancelClicksFrom');
   for (let bpm = 61; bpm <= 120; bpm++)
