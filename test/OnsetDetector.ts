@@ -1,5 +1,7 @@
 import { synthesizeSound } from '@/domain/sound/synthesizeSound';
 
+const STRIDE = 100;
+
 /** Finds the start frames of the sound "click" in PCM. The clicks must not overlap. */
 export class OnsetDetector {
   readonly onsetFrames: number[] = [];
@@ -18,6 +20,9 @@ export class OnsetDetector {
     const { length } = samples;
     let index = Math.max(0, this.searchFromFrame - startFrame);
     while (index < length) {
+      // A click is many strides long, so two silent probes in a row have only silence between them.
+      while (samples[index] === 0 && samples[index + STRIDE] === 0)
+        index += STRIDE;
       while (index < length && samples[index] === 0) index++;
       if (index === length) return;
       const onsetFrame = startFrame + index - this.leadingZeroCount;

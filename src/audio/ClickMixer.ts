@@ -14,7 +14,7 @@ type Click = {
 };
 
 /** Long enough to be free of a pop, and shorter than the densest click interval (9 ms). */
-const FADE_SEC = 0.004;
+const FADE_SEC = 0.002;
 
 /** The scheduled clicks in ascending time. Every frame is a session frame. */
 export class ClickMixer {
@@ -61,8 +61,13 @@ export class ClickMixer {
       if (offset >= chunk.length) break;
       const previousVoice = latestVoices[layer];
       if (previousVoice) previousVoice.fadeOffset = offset;
-      const samples = this.sounds.getSamples(soundId, pitch, sampleRateHz);
-      const voice = { samples, gain, offset, fadeOffset: Infinity };
+      const samples = this.sounds.getScaledSamples(
+        soundId,
+        pitch,
+        gain,
+        sampleRateHz,
+      );
+      const voice = { samples, offset, fadeOffset: Infinity };
       latestVoices[layer] = voice;
       voices.push(voice);
     }

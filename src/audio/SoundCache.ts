@@ -5,7 +5,15 @@ import {
 } from '@/domain/sound/soundId';
 import { synthesizeSound } from '@/domain/sound/synthesizeSound';
 
-type SamplesByPitch = Partial<Record<ClickPitch, Float32Array>>;
+type CachedSound = {
+  samples: Float32Array;
+  scaledSamplesByGain: Map<number, Float32Array>;
+};
+
+type SoundsByPitch = Partial<Record<ClickPitch, CachedSound>>;
+
+/** More than the gains that one sound and pitch has in a session. It only bounds memory. */
+const MAX_GAIN_COUNT = 8;
 
 function getPitches(soundId: PlayableSoundId): ClickPitch[] {
   if (soundIdSchema.safeParse(soundId).success) {
@@ -17,25 +25,57 @@ function getPitches(soundId: PlayableSoundId): ClickPitch[] {
 /** Synthesized PCM at the most recently requested sample rate. */
 export class SoundCache {
   private sampleRateHz = 0;
-  private sounds: Partial<Record<PlayableSoundId, SamplesByPitch>> = {};
+  private sounds: Partial<Record<PlayableSoundId, SoundsByPitch>> = {};
 
   getSamples(
     soundId: PlayableSoundId,
     pitch: ClickPitch,
     sampleRateHz: number,
   ): Float32Array {
-    if (sampleRateHz !== this.sampleRateHz) {
-      this.sampleRateHz = sampleRateHz;
-      this.sounds = {};
+    return this.getSound(soundId, pitch, sampleRateHz).samples;
+  }
+
+  getScaledSamples(
+    soundId: PlayableSoundId,
+    pitch: ClickPitch,
+    gain: number,
+    sampleRateHz: number,
+  ): Float32Array {
+    const { samples, scaledSamplesByGain } = this.getSound(
+      soundId,
+      pitch,
+      sampleRateHz,
+    );
+    let scaledSamples = scaledSamplesByGain.get(gain);
+    if (!scaledSamples) {
+      if (scaledSamplesByGain.size === MAX_GAIN_COUNT)
+        scaledSamplesByGain.clear();
+      scaledSamples = samples.map(sample => sample * gain);
+      scaledSamplesByGain.set(gain, scaledSamples);
     }
-    const samplesByPitch = (this.sounds[soundId] ??= {});
-    samplesByPitch[pitch] ??= synthesizeSound(soundId, pitch, sampleRateHz);
-    return samplesByPitch[pitch];
+    return scaledSamples;
   }
 
   prepareSound(soundId: PlayableSoundId, sampleRateHz: number): void {
     for (const pitch of getPitches(soundId)) {
       this.getSamples(soundId, pitch, sampleRateHz);
     }
+  }
+
+  private getSound(
+    soundId: PlayableSoundId,
+    pitch: ClickPitch,
+    sampleRateHz: number,
+  ): CachedSound {
+    if (sampleRateHz !== this.sampleRateHz) {
+      this.sampleRateHz = sampleRateHz;
+      this.sounds = {};
+    }
+    const soundsByPitch = (this.sounds[soundId] ??= {});
+    soundsByPitch[pitch] ??= {
+      samples: synthesizeSound(soundId, pitch, sampleRateHz),
+      scaledSamplesByGain: new Map(),
+    };
+    return soundsByPitch[pitch];
   }
 }

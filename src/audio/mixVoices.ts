@@ -1,29 +1,29 @@
 /** One sounding click. Offsets are frames from the start of the chunk and can be negative. */
 export type Voice = {
+  /** Already scaled by the click's gain. */
   samples: Float32Array;
-  gain: number;
   offset: number;
   /** Where the next click of the same layer starts to fade this one. */
   fadeOffset: number;
 };
 
-/** Adds the frames `[start, end)` of `chunk`. */
-function addVoice(
-  chunk: Float32Array,
-  { samples, gain, offset, fadeOffset }: Voice,
-  start: number,
-  end: number,
-  fadeFrameCount: number,
-): void {
-  const sustainEnd = Math.min(end, fadeOffset);
-  let index = start;
-  for (; index < sustainEnd; index++) {
-    chunk[index] = (chunk[index] ?? 0) + (samples[index - offset] ?? 0) * gain;
+function addSamples(target: Float32Array, source: Float32Array): void {
+  const { length } = source;
+  for (let index = 0; index < length; index++) {
+    target[index] = (target[index] ?? 0) + (source[index] ?? 0);
   }
-  for (; index < end; index++) {
-    const fadedGain = gain * (1 - (index - fadeOffset) / fadeFrameCount);
-    chunk[index] =
-      (chunk[index] ?? 0) + (samples[index - offset] ?? 0) * fadedGain;
+}
+
+function addFadingSamples(
+  target: Float32Array,
+  source: Float32Array,
+  startGain: number,
+  gainStep: number,
+): void {
+  const { length } = source;
+  for (let index = 0, gain = startGain; index < length; index++) {
+    target[index] = (target[index] ?? 0) + (source[index] ?? 0) * gain;
+    gain -= gainStep;
   }
 }
 
@@ -35,17 +35,31 @@ export function mixVoices(
 ): boolean {
   chunk.fill(0);
   let hasOverlap = false;
+  /** `chunk` is silent from this offset on. */
   let mixedEnd = 0;
 
-  for (const voice of voices) {
-    const start = Math.max(0, voice.offset);
+  for (const { samples, offset, fadeOffset } of voices) {
+    const start = Math.max(0, offset);
     const end = Math.min(
       chunk.length,
-      voice.offset + voice.samples.length,
-      voice.fadeOffset + fadeFrameCount,
+      offset + samples.length,
+      fadeOffset + fadeFrameCount,
     );
     if (end <= start) continue;
-    addVoice(chunk, voice, start, end, fadeFrameCount);
+    const fadeStart = Math.min(end, Math.max(start, fadeOffset));
+    const copyStart = Math.min(fadeStart, Math.max(start, mixedEnd));
+    const getSamples = (from: number, to: number): Float32Array =>
+      samples.subarray(from - offset, to - offset);
+
+    addSamples(chunk.subarray(start), getSamples(start, copyStart));
+    // Without a JIT, a native copy onto silence is far cheaper than a loop.
+    chunk.set(getSamples(copyStart, fadeStart), copyStart);
+    addFadingSamples(
+      chunk.subarray(fadeStart),
+      getSamples(fadeStart, end),
+      1 - (fadeStart - fadeOffset) / fadeFrameCount,
+      1 / fadeFrameCount,
+    );
     hasOverlap ||= start < mixedEnd;
     mixedEnd = Math.max(mixedEnd, end);
   }
