@@ -18,6 +18,13 @@ type Click = [
 const SAMPLE_RATE_HZ = 48_000;
 const bell = synthesizeSound('bell', 'normal', SAMPLE_RATE_HZ);
 
+/** At 0.1 s only the bell sounds, and the limiter is still releasing. */
+const CLICKS_RELEASING_AT_BOUNDARY: Click[] = [
+  [0.06, 'bell', 1, 'a'],
+  [0.06, 'click', 1, 'b'],
+  [0.06, 'click', 1, 'cue'],
+];
+
 const getPeak = (pcm: Float32Array) =>
   pcm.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
@@ -126,6 +133,14 @@ test('the limiter scales a loud tone and does not flatten it', () => {
   expect(getMaxDifference(limited, expected)).toBeLessThan(0.015);
 });
 
+test('the limiter gain does not jump at a chunk boundary', async () => {
+  const pcm = await renderClicks(CLICKS_RELEASING_AT_BOUNDARY);
+
+  const getGain = (frame: number) => pcm[frame]! / bell[frame - 2880]!;
+  expect(getGain(4799)).toBeLessThan(0.9);
+  expect(getGain(4800)).toBeCloseTo(getGain(4799), 2);
+});
+
 test('a rewrite keeps the tail of a sound that started before it', async () => {
   const layers: TrainLayer[] = [
     { intervalSec: 1.5, soundId: 'bell', layer: 'a' },
@@ -141,10 +156,7 @@ test('a rewrite keeps the tail of a sound that started before it', async () => {
 });
 
 test('a rewrite continues the limiter gain of the chunk before it', async () => {
-  const clicks: Click[] = [
-    [0.07, 'bell', 1, 'a'],
-    [0.07, 'bell', 1, 'b'],
-  ];
+  const clicks = CLICKS_RELEASING_AT_BOUNDARY;
 
   const rewritten = await renderClicks(clicks, engine => {
     engine.cancelClicksFrom(engine.getEarliestEditSec());
