@@ -8,6 +8,7 @@ import { reflection } from './reflection';
 import { run } from './run';
 import { session } from './session';
 import { settings } from './settings';
+import { ui } from './ui';
 
 export const de = {
   cadence,
@@ -20,4 +21,5 @@ export const de = {
   run,
   session,
   settings,
+  ui,
 };

@@ -8,6 +8,7 @@ import { reflection } from './reflection';
 import { run } from './run';
 import { session } from './session';
 import { settings } from './settings';
+import { ui } from './ui';
 
 export const en = {
   cadence,
@@ -20,4 +21,5 @@ export const en = {
   run,
   session,
   settings,
+  ui,
 };

@@ -1,0 +1,9 @@
+import type { Translation } from '@/i18n/Translation';
+
+export const ui: Translation<'ui'> = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  increment: '{{label}} erhöhen',
+  decrement: '{{label}} verringern',
+};

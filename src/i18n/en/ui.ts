@@ -1,0 +1,7 @@
+export const ui = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  increment: 'Increase {{label}}',
+  decrement: 'Decrease {{label}}',
+} as const;

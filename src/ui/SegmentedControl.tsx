@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+
+type SegmentedControlProps<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  /** `displayLabel` may contain a line break; `label` is what screen readers say. */
+  options: readonly { value: Value; label: string; displayLabel?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Each segment's test id is `<testID>-<value>`. */
+  testID: string;
+  /** Smaller text and segments as wide as their labels, for five options in a row. */
+  isDense?: boolean;
+  className?: string;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  testID,
+  isDense = false,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  const denseVariant = useIsNarrowWindow() ? 'tiny' : 'dense';
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={twJoin('overflow-hidden rounded-tile bg-track', className)}
+    >
+      {/* Scrolls only when large text makes the labels wider than the screen. */}
+      <ScrollView
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={option.label}
+              testID={`${testID}-${option.value}`}
+              onPress={() => !isSelected && onChange(option.value)}
+              className={twJoin(
+                'min-w-11 grow items-center justify-center',
+                isDense ? 'min-h-12 px-1 py-1.5' : 'min-h-11 px-3 py-1.5',
+              )}
+            >
+              {isSelected && (
+                <View className="absolute inset-[3px] rounded-[19px] bg-inverse" />
+              )}
+              <Text
+                variant={isDense ? denseVariant : 'button'}
+                color={isSelected ? 'inverse-foreground' : 'muted'}
+                className="text-center"
+              >
+                {option.displayLabel ?? option.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+
+import { Text } from './Text';
+
+type StatProps = {
+  label: string;
+  value: string;
+  unit?: string;
+  /** For use on an inverse Card. */
+  isInverse?: boolean;
+  className?: string;
+  /** The test id of the value. */
+  testID?: string;
+};
+
+export function Stat({
+  label,
+  value,
+  unit,
+  isInverse = false,
+  className,
+  testID,
+}: StatProps): ReactElement {
+  const mutedColor = isInverse ? 'inverse-muted' : 'muted';
+  return (
+    <View accessible className={twJoin('gap-0.5', className)}>
+      <Text variant="caption" color={mutedColor}>
+        {label}
+      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Text
+          variant="stat"
+          color={isInverse ? 'inverse-foreground' : 'foreground'}
+          isTabular
+          testID={testID}
+        >
+          {value}
+        </Text>
+        {unit !== undefined && (
+          <Text variant="caption" color={mutedColor}>
+            {unit}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
