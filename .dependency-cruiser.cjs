@@ -15,14 +15,18 @@ const allowedImports = {
 };
 allowedImports.components = [...allowedImports.hooks, 'hooks'];
 allowedImports.features = [...allowedImports.components, 'components'];
-allowedImports.screens = [...allowedImports.features, 'features'];
+allowedImports.screens = [
+  ...allowedImports.features,
+  'features',
+  'navigation/routes',
+];
 allowedImports.navigation = [...allowedImports.screens, 'screens'];
 
 const layerRules = Object.entries(allowedImports).map(([layer, allowed]) => ({
   name: `${layer}-imports-lower-layers-only`,
   severity: 'error',
   from: { path: `^src/${layer}/`, pathNot: tests },
-  to: { path: '^src/', pathNot: `^src/(${[layer, ...allowed].join('|')})/` },
+  to: { path: '^src/', pathNot: `^src/(${[layer, ...allowed].join('|')})[/.]` },
 }));
 
 const deviceLibraries =

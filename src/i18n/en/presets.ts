@@ -1,1 +1,35 @@
-export const presets = {} as const;
+export const presets = {
+  metronome: {
+    title: 'Presets',
+    emptyTitle: 'No presets yet',
+    emptyMessage: 'Save the current setup to bring it back with one tap.',
+    createTitle: 'New preset',
+    namePlaceholder: 'Warm-up scales',
+  },
+  cadence: {
+    title: 'Plans',
+    emptyTitle: 'No plans yet',
+    emptyMessage: 'Save the current run to bring it back with one tap.',
+    createTitle: 'New plan',
+    namePlaceholder: 'Tuesday intervals',
+  },
+  rowLabel: '{{name}}, {{rate}}, {{summary}}',
+  loadedRowLabel: '{{name}}, {{rate}}, {{summary}}, loaded',
+  actionsLabel: 'Actions for {{name}}',
+  saveAsNew: 'Save as new',
+  name: 'Name',
+  nameErrors: {
+    empty: 'Enter a name.',
+    tooLong: 'Use at most {{maxLength}} characters.',
+  },
+  save: 'Save',
+  rename: 'Rename',
+  overwrite: 'Overwrite',
+  overwriteTitle: 'Overwrite “{{name}}”?',
+  overwriteMessage: 'Its saved settings are replaced with the current ones.',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  delete: 'Delete',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'Your past sessions stay in History.',
+} as const;

@@ -1,0 +1,164 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { twJoin } from 'tailwind-merge';
+
+import { clampToRange, type IntegerRange } from '@/domain/integerRange';
+import { useServices } from '@/services/ServicesContext';
+import { DialFace } from '@/ui/dial/DialFace';
+import { useDialGesture } from '@/ui/dial/useDialGesture';
+import { getAdjustableProps } from '@/ui/getAdjustableProps';
+import { NumberInput } from '@/ui/NumberInput';
+import { StepButton } from '@/ui/StepButton';
+import { Text } from '@/ui/Text';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
+
+const LAYOUTS = {
+  large: {
+    size: 250,
+    height: 246,
+    numberVariant: 'tempo',
+    numberClass: 'h-22 w-40',
+    buttonsClass: 'justify-center gap-2.5',
+  },
+  compact: {
+    size: 200,
+    height: 180,
+    numberVariant: 'display',
+    numberClass: 'h-15 w-28',
+    buttonsClass: 'justify-between',
+  },
+} as const;
+
+type RateDialProps = {
+  /** Shown above the number, such as "BPM". */
+  label: string;
+  /** Follows the value for screen readers. */
+  unit: string;
+  /** Shown below the number. */
+  caption: string;
+  value: number;
+  /** The arc between `value` and this is drawn lighter, for a ramp. */
+  targetValue?: number;
+  range: IntegerRange;
+  onChange: (value: number) => void;
+  isCompact?: boolean;
+  isReadOnly?: boolean;
+  /** The prefix of `-dial`, `-input`, `-increment-button` and `-decrement-button`. */
+  testID: string;
+};
+
+/** A tempo or cadence that is set by dragging, by stepping or by typing. */
+export function RateDial({
+  label,
+  unit,
+  caption,
+  value,
+  targetValue,
+  range,
+  onChange,
+  isCompact = false,
+  isReadOnly = false,
+  testID,
+}: RateDialProps): ReactElement {
+  const { haptics } = useServices();
+  // In a narrow window the compact layout's buttons would overlap the ring.
+  const isNarrow = useIsNarrowWindow();
+  const layout = LAYOUTS[isCompact && !isNarrow ? 'compact' : 'large'];
+
+  const changeValue = (nextValue: number): void => {
+    if (isReadOnly) return;
+    haptics.playSelection();
+    onChange(clampToRange(nextValue, range));
+  };
+  const onStep = (direction: 1 | -1): void => changeValue(value + direction);
+  const gesture = useDialGesture({
+    size: layout.size,
+    value,
+    range,
+    isEnabled: !isReadOnly,
+    onChange: changeValue,
+    testID: `${testID}-dial`,
+  });
+  const buttonProps = {
+    valueLabel: label,
+    onStep,
+    testID,
+    size: 'medium',
+  } as const;
+
+  return (
+    <View
+      className="w-full max-w-90 items-center self-center"
+      style={{ height: layout.height }}
+    >
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          className="absolute"
+          aria-disabled={isReadOnly}
+          testID={`${testID}-dial`}
+          {...getAdjustableProps({
+            label,
+            value,
+            valueText: `${value} ${unit}`,
+            range,
+            onStep,
+          })}
+        >
+          <DialFace
+            size={layout.size}
+            value={value}
+            targetValue={targetValue}
+            range={range}
+          />
+        </View>
+      </GestureDetector>
+      <View
+        pointerEvents="box-none"
+        className="absolute items-center justify-center"
+        style={{ height: layout.size }}
+      >
+        <Text variant="micro" color="muted" aria-hidden>
+          {label}
+        </Text>
+        <NumberInput
+          label={label}
+          value={value}
+          range={range}
+          onChange={onChange}
+          readOnly={isReadOnly}
+          variant={layout.numberVariant}
+          className={layout.numberClass}
+          testID={`${testID}-input`}
+        />
+        <Text
+          variant="fixed"
+          color="accent-text"
+          isTabular
+          testID={`${testID}-caption`}
+        >
+          {caption}
+        </Text>
+      </View>
+      <View
+        pointerEvents="box-none"
+        className={twJoin(
+          'absolute inset-x-0 bottom-0 flex-row',
+          layout.buttonsClass,
+        )}
+      >
+        <StepButton
+          direction={-1}
+          disabled={isReadOnly || value <= range.min}
+          {...buttonProps}
+        />
+        <StepButton
+          direction={1}
+          disabled={isReadOnly || value >= range.max}
+          {...buttonProps}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function NoticeToasts(): null {
+  return null;
+}

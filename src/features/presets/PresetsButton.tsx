@@ -1,0 +1,44 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PresetRecord } from '@/application/presets/createPresetWorkflow';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+
+import { PresetManager, type PresetManagerProps } from './PresetManager';
+
+type PresetsButtonProps<T extends PresetRecord> = Omit<
+  PresetManagerProps<T>,
+  'onLoaded'
+>;
+
+/** Opens a tool's saved presets or plans. */
+export function PresetsButton<T extends PresetRecord>(
+  props: PresetsButtonProps<T>,
+): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t(`presets.${props.tool}.title`);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <Button
+        label={title}
+        icon={Bookmark}
+        size="small"
+        variant="surface"
+        onPress={() => setIsOpen(true)}
+        testID={`${props.tool}-presets-button`}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title={title}
+        testID="presets-sheet"
+      >
+        <PresetManager {...props} onLoaded={closeSheet} />
+      </Sheet>
+    </>
+  );
+}

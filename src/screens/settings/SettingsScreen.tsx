@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  return <Screen testID="settings-screen">{null}</Screen>;
+}
