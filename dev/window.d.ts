@@ -1,0 +1,7 @@
+import type { PreviewFaults } from './services/createPreviewServices';
+
+declare global {
+  interface Window {
+    previewFaults: PreviewFaults;
+  }
+}
