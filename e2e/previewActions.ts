@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+import type { Scene } from './scenes/Scene';
+
+/** Longer than the transition of any sheet, dialog or toast. */
+const TRANSITION_MS = 700;
+
+export async function openPreview(
+  page: Page,
+  query: { scenario?: string; fontScale?: string } = {},
+) {
+  const entries = Object.entries(query).filter(
+    ([, value]) => value !== undefined,
+  );
+  await page.goto(`/?${new URLSearchParams(entries).toString()}`);
+  await page.getByTestId('tab-metronome').waitFor();
+}
+
+export async function openScene(page: Page, scene: Scene, fontScale?: string) {
+  await openPreview(page, { scenario: scene.scenario, fontScale });
+  await scene.arrange(page);
+  await page.waitForTimeout(TRANSITION_MS);
+}
+
+/** Presses each control in turn. */
+export async function pressControls(page: Page, ...testIds: string[]) {
+  for (const testId of testIds) await page.getByTestId(testId).click();
+}
+
+export async function typeNumber(page: Page, testId: string, text: string) {
+  await page.getByTestId(testId).fill(text);
+  await page.getByTestId(testId).press('Enter');
+}

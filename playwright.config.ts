@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PORT = 8090;
+
+/** Set PREVIEW_URL to test a preview that is already running. */
+const previewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 15_000,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  projects: [
+    { name: 'browser', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots.ts',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `node scripts/runExpo.mjs serve dev --port ${PORT}`,
+        port: PORT,
+      },
+});

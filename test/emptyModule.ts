@@ -1,0 +1,2 @@
+// Stands in for CSS imports, which Jest does not compile.
+export {};

@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { App } from '@/App';
+import { getApplication } from '@/application/Application';
+
+import { createTestServices } from './createTestServices';
+
+const FRAME_MS = 17;
+
+/** Renders the whole app on fakes. Pass another test's `storage.clone()` to simulate a restart. */
+export async function renderApp(
+  options?: Parameters<typeof createTestServices>[0],
+) {
+  const services = createTestServices(options);
+  const onRender = jest.fn();
+  render(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await advanceTimers(FRAME_MS);
+
+  return {
+    ...services,
+    application: getApplication(services),
+    /** Called once for each React commit. */
+    onRender,
+    /** Moves the audio clock and the wall clock, then draws one frame. */
+    advanceClock: async (durationSec: number) => {
+      act(() => {
+        services.clock.advanceMs(durationSec * 1000);
+        services.clickEngine.advanceSec(durationSec);
+      });
+      await advanceTimers(FRAME_MS);
+    },
+    setAppActive: async (isActive: boolean) => {
+      act(() => services.appLifecycle.setActive(isActive));
+      await advanceTimers(FRAME_MS);
+    },
+  };
+}
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+/** Runs the JS timers, frames and promises. The audio clock stands still. */
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function pressElement(element: ReturnType<typeof screen.getByTestId>) {
+  fireEvent.press(element);
+  await advanceTimers(FRAME_MS);
+}
+
+/** Presses each control in turn. */
+export async function pressControls(...testIds: string[]) {
+  for (const testId of testIds) await pressElement(screen.getByTestId(testId));
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressElement(screen.getByRole('button', { name }));
+}
+
+/** Types into a NumberInput and submits. */
+export function typeNumber(testId: string, text: string) {
+  fireEvent.changeText(screen.getByTestId(testId), text);
+  fireEvent(screen.getByTestId(testId), 'submitEditing');
+}
