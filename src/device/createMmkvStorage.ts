@@ -14,6 +14,8 @@ export function createMmkvStorage(id: string): Storage {
       if (mmkv.contains(key) && !mmkv.remove(key)) {
         throw new Error(`Failed to remove key "${key}" from store "${id}"`);
       }
+      // MMKV appends, so removed values stay in the file until it is compacted or truncated.
+      if (mmkv.length === 0) mmkv.clearAll();
     },
     getAllKeys: () => mmkv.getAllKeys(),
   };

@@ -2,6 +2,8 @@ import type { Configuration } from 'react-native-mmkv';
 
 export const mmkvState = {
   values: new Map<string, string>(),
+  /** Every value written since the file was truncated, removed ones included. */
+  fileContents: [] as string[],
   hasChecksumError: false,
   isDiskFull: false,
 };
@@ -20,6 +22,14 @@ export function createMMKV({ recoveryStrategy }: Configuration) {
       if (mmkvState.isDiskFull)
         throw new Error(`Failed to set value for key "${key}"!`);
       values.set(key, value);
+      mmkvState.fileContents.push(value);
+    },
+    clearAll: () => {
+      values.clear();
+      mmkvState.fileContents = [];
+    },
+    get length() {
+      return values.size;
     },
   };
 }

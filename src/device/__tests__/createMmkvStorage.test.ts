@@ -30,6 +30,20 @@ test('a removed key is no longer listed', () => {
   expect(storage.getAllKeys()).toEqual([]);
 });
 
+test('removing a key keeps the others', () => {
+  const storage = createMmkvStorage('corrente');
+  storage.setString('sessions', '[]');
+  storage.removeKey('sessions');
+  expect(storage.getAllKeys()).toEqual(['settings']);
+});
+
+test('removing the last key truncates the file', () => {
+  const storage = createMmkvStorage('corrente');
+  storage.setString('settings', '{"flash":true}');
+  storage.removeKey('settings');
+  expect(mmkvState.fileContents).toEqual([]);
+});
+
 test('removing a missing key is not an error', () => {
   expect(() =>
     createMmkvStorage('corrente').removeKey('sessions'),
