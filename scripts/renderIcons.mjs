@@ -1,8 +1,9 @@
 // Renders the PNG files of assets/ from assets/logo.svg. Run it after changing the logo.
-// Usage: node scripts/renderIcons.mjs <path of a Chromium executable>
+// Usage: node scripts/renderIcons.mjs
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
+import which from 'which';
 
 const LIGHT_ACCENT = '#CE431C';
 const DARK_ACCENT = '#FF7A4D';
@@ -40,7 +41,9 @@ function buildHtml({
   </style><div>${logoSvg}</div>`;
 }
 
-const browser = await chromium.launch({ executablePath: process.argv[2] });
+const browser = await chromium.launch({
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+});
 for (const { name, sizePx = 1024, ...style } of ICONS) {
   const page = await browser.newPage({
     viewport: { width: sizePx, height: sizePx },
