@@ -30,6 +30,7 @@ export function launchUserData(storage = new InMemoryStorage()) {
   return {
     ...userData,
     ...services,
+    services,
     getHistory,
     getNotices: () => noticeStore.getState().pendingNotices,
     /** Everything that a screen can show. */

@@ -40,6 +40,9 @@ const APP_NAME = 'Corrente';
 /** What UTF-8 decoding yields for the bytes of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+/** A UTF-16 byte-order mark and `{`, decoded as UTF-8. */
+const UTF16_OBJECT_START = /^\uFFFD{2}.?\{/;
+
 const listSchema = z.custom<unknown[]>(value => Array.isArray(value));
 
 const exportFileSchema = z.object({
@@ -52,15 +55,11 @@ const exportFileSchema = z.object({
   sessions: listSchema,
 });
 
-/** Other apps' files have a `schemaVersion` too, so a newer export must also look like ours. */
-const newerExportFileSchema = z
-  .object({ schemaVersion: z.int().gt(SCHEMA_VERSION) })
-  .and(
-    z.union([
-      z.object({ app: z.literal(APP_NAME) }),
-      z.object({ reflections: listSchema }),
-    ]),
-  );
+/** Other apps' files have a `schemaVersion` too, so that alone does not identify an export. */
+const exportHeaderSchema = z.union([
+  z.object({ schemaVersion: z.unknown(), app: z.literal(APP_NAME) }),
+  z.object({ schemaVersion: z.unknown(), reflections: listSchema }),
+]);
 
 export function serializeExportFile(
   data: ExportData,
@@ -77,19 +76,22 @@ export function serializeExportFile(
   return text.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
+function diagnoseUnparsableText(text: string): ExportFileError {
+  if (UTF16_OBJECT_START.test(text)) return 'notUtf8';
+  return text === '' || text.startsWith('{') ? 'damaged' : 'notAnExport';
+}
+
 export function parseExportFile(fileText: string): ParsedExportFile {
   // trimStart() also removes a byte-order mark.
   const text = fileText.trimStart();
   const json = parseJson(text);
-  if (json === undefined) {
-    return {
-      error: text === '' || text.startsWith('{') ? 'damaged' : 'notAnExport',
-    };
-  }
-  if (newerExportFileSchema.safeParse(json).success)
+  if (json === undefined) return { error: diagnoseUnparsableText(text) };
+  const header = exportHeaderSchema.safeParse(json).data;
+  if (!header) return { error: 'notAnExport' };
+  if (Number(header.schemaVersion) > SCHEMA_VERSION)
     return { error: 'newerVersion' };
   const file = exportFileSchema.safeParse(json).data;
-  if (!file) return { error: 'notAnExport' };
+  if (!file) return { error: 'damaged' };
   if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'notUtf8' };
 
   let invalidRecordCount = 0;

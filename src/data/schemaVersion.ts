@@ -1,6 +1,9 @@
 import type { Storage } from '@/services/Storage';
 
-/** The version of the store and of the export file. docs/data-format.md says when it changes. */
+/**
+ * The version of the store and of the export file. docs/data-format.md says when it changes.
+ * Each version has a store and an export in test/fixtures/, which every later release must open.
+ */
 export const SCHEMA_VERSION = 1;
 
 export const SCHEMA_VERSION_KEY = 'schemaVersion';

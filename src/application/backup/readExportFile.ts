@@ -9,7 +9,7 @@ export const MAX_IMPORT_SIZE_MB = 200;
 
 const BYTES_PER_MB = 1_000_000;
 
-/** `unreadable`: the picker or the file system failed. `damaged`: cut off, or no longer JSON. */
+/** `unreadable`: the picker or the file system failed. `damaged`: cut off, or its structure was changed. */
 export type ImportRefusalCause = 'tooLarge' | 'unreadable' | ExportFileError;
 
 export type ImportRefusal = { status: 'refused'; cause: ImportRefusalCause };
