@@ -4,6 +4,7 @@ import { toLocalDate } from '@/domain/history/localDate';
 import type { EndReason, Session } from '@/domain/history/session';
 import { buildMetronomeProgram } from '@/domain/metronome/buildMetronomeProgram';
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
+import { UNCONTROLLED_RAMP } from '@/domain/metronome/tempoRamp';
 import { CURRENT_RECORD_ID } from '@/domain/preset';
 import { createSegmentWindow } from '@/domain/timeline/createSegmentWindow';
 import { roundWithTolerance } from '@/domain/timeline/rounding';
@@ -22,8 +23,11 @@ export function simulateSession(
 ): SessionResult {
   const program =
     'bpm' in source
-      ? buildMetronomeProgram(source, { countInMeasures: 0 })
-      : buildCadenceProgram(source);
+      ? buildMetronomeProgram(source, {
+          countInMeasures: 0,
+          ramp: UNCONTROLLED_RAMP,
+        })
+      : buildCadenceProgram(source, 0);
   const segments = createSegmentWindow(program.timeline);
   const lastSegment = segments.getSegmentAt(stopSec);
   const totals = segments.getTotalsAt(stopSec);

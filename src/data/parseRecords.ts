@@ -10,21 +10,21 @@ export type ParsedRecords<T> = {
 
 export function parseRecords<T>(
   values: unknown[],
-  { schema, getKey, sort }: RecordType<T>,
+  { schema, isComplete, getKey, sort }: RecordType<T>,
 ): ParsedRecords<T> {
   const records: T[] = [];
   const invalidValues: unknown[] = [];
   const duplicates: T[] = [];
   const keys = new Set<string>();
   for (const value of values) {
-    const result = schema.safeParse(value);
-    if (result.success) {
-      const key = getKey(result.data);
-      (keys.has(key) ? duplicates : records).push(result.data);
-      keys.add(key);
-    } else {
+    const record = isComplete?.(value) ? value : schema.safeParse(value).data;
+    if (record === undefined) {
       invalidValues.push(value);
+      continue;
     }
+    const key = getKey(record);
+    (keys.has(key) ? duplicates : records).push(record);
+    keys.add(key);
   }
   return { records: sort?.(records) ?? records, invalidValues, duplicates };
 }
