@@ -10,7 +10,7 @@ export const DEFAULT_VOLUME = 0.8;
 /** The fields that a MetronomeConfig and a CadencePlan have in common. */
 export const presetSchema = z.object({
   id: z.string().min(1),
-  name: z.string().nullable(),
+  name: z.string().regex(/\S/).nullable(),
   /** On the current record: the preset that it was loaded from or saved as. */
   presetId: z.string().nullable().default(null),
   soundId: soundIdSchema,
