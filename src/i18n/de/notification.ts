@@ -18,4 +18,7 @@ export const notification: Translation<'notification'> = {
     title: 'Lauf geschafft',
     body: 'Öffne Corrente, um deine Zusammenfassung zu sehen.',
   },
+  deniedHint:
+    'Mitteilungen sind aus. Corrente kann dir deshalb nicht sagen, wenn es im Hintergrund anhält oder fertig ist. Erlaube sie in den Systemeinstellungen.',
+  dismissHint: 'Hinweis schließen',
 };

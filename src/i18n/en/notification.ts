@@ -16,4 +16,7 @@ export const notification = {
     title: 'Run complete',
     body: 'Open Corrente to see your summary.',
   },
+  deniedHint:
+    'Notifications are off, so Corrente can’t tell you when it pauses or finishes in the background. Allow them in your phone’s settings.',
+  dismissHint: 'Dismiss hint',
 } as const;
