@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -9,31 +10,36 @@ import { Text } from './Text';
 type LinkRowProps = Omit<RowContentProps, 'children'> & {
   value?: string;
   onPress: () => void;
-  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   testID?: string;
 };
 
 export function LinkRow({
   value,
   onPress,
-  disabled,
+  isBusy = false,
   testID,
   ...contentProps
 }: LinkRowProps): ReactElement {
   return (
-    <Pressable onPress={onPress} disabled={disabled} testID={testID}>
+    <Pressable
+      onPress={onPress}
+      disabled={isBusy}
+      aria-busy={isBusy}
+      testID={testID}
+    >
       <RowContent {...contentProps}>
         {value !== undefined && (
-          <Text
-            variant="label"
-            weight="semibold"
-            color="muted"
-            className="max-w-[45%] text-right"
-          >
+          <Text variant="button" weight="semibold" color="muted">
             {value}
           </Text>
         )}
-        <Icon icon={ChevronRight} color="muted" size={18} />
+        {isBusy ? (
+          <ActivityIndicator aria-hidden colorClassName="accent-muted" />
+        ) : (
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        )}
       </RowContent>
     </Pressable>
   );
