@@ -1,3 +1,87 @@
 import type { Translation } from '@/i18n/Translation';
 
-export const cadence: Translation<'cadence'> = {};
+export const cadence: Translation<'cadence'> = {
+  mode: 'Modus',
+  modeSegments: {
+    regular: 'Normal',
+    timed: 'Auf\nZeit',
+    fixedInterval: 'Feste\nIntervalle',
+    customInterval: 'Eigene\nIntervalle',
+    ramp: 'Kadenz-\nrampe',
+  },
+  start: 'Lauf starten',
+  loadedPlan: 'Plan: {{name}}',
+  targetSpm: 'Ziel-SPM',
+  perFoot: '{{rate}} pro Fuß',
+  spm: '{{rate}} SPM',
+  durationMin: 'Dauer (Min.)',
+  regular: {
+    title: 'Ohne Zeitlimit',
+    message: 'Etwa {{steps}} Schritte pro 10 Minuten, bis du stoppst.',
+  },
+  fixedInterval: {
+    sets: 'Sätze',
+    work: 'Belastung',
+    rest: 'Pause',
+    duringRest: 'In der Pause',
+    silent: 'Stille',
+    cue: 'Takt',
+    cueSpm: 'Pausen-SPM',
+    cueHint: 'Ein langsamerer Takt zum Gehen oder Traben.',
+  },
+  ramp: { startSpm: 'Start-SPM', endSpm: 'End-SPM' },
+  sets: {
+    add: 'Satz hinzufügen',
+    limit: 'Ein Plan hat höchstens {{max}} Sätze.',
+    emptyTitle: 'Noch keine Sätze',
+    emptyMessage:
+      'Füge einen Satz hinzu, um zu starten. Jeder hat seine eigene Kadenz und Dauer.',
+    handle: 'Satz {{number}} von {{total}}',
+    handleHint: 'Zum Umsortieren halten und ziehen',
+    spm: 'SPM von Satz {{number}}',
+    duration: 'Dauer von Satz {{number}}',
+    delete: 'Satz {{number}} löschen',
+    moveUp: 'Nach oben',
+    moveDown: 'Nach unten',
+    moved: 'An Position {{number}} verschoben',
+  },
+  errors: {
+    durationMissing: 'Gib eine Dauer ein.',
+    rampTooSteep:
+      'Eine Rampe ändert sich höchstens um 1 SPM pro 30 Sek. Diese braucht mindestens {{minutes}} Min.',
+    rampEndEqualsStart: 'Die End-SPM dürfen nicht {{rampStartSpm}} sein.',
+    restCueTooFast:
+      'Der Pausentakt muss langsamer sein als dein Ziel: höchstens {{maxRestCueSpm}} SPM.',
+    setDuration: 'Auf {{minutes}} Min. setzen',
+  },
+  summary: { totalTime: 'Gesamtzeit', steps: 'Schritte (ca.)' },
+  profile: {
+    constantRate: 'Planprofil: {{rate}} SPM',
+    rateRange: 'Planprofil: {{minRate}} bis {{maxRate}} SPM',
+    rests_one: '{{count}} Pause',
+    rests_other: '{{count}} Pausen',
+    progress: '{{percent}}\u00a0% geschafft',
+  },
+  options: {
+    title: 'Optionen',
+    restEndTicks: 'Ticks vor dem Pausenende',
+    restEndTicksDescription: 'Drei leise Ticks kündigen den nächsten Satz an.',
+    countdown: 'Countdown vor dem Start',
+    countdownDescription: 'Zeit, dein Handy einzustecken. Sie zählt nicht mit.',
+    countdownOff: 'Aus',
+    mixChip: 'Über anderem Ton',
+    restEndTicksChip: 'Ticks am Pausenende',
+    countdownChip: '{{seconds}} Sek. Countdown',
+  },
+  finder: {
+    title: 'Meine Kadenz finden',
+    subtitle: 'Lauf wie gewohnt und tippe bei jedem Schritt.',
+    tap: 'Bei jedem Schritt tippen',
+    keepTapping: 'Weiter tippen',
+    measuredRate: 'Deine Kadenz',
+    pick: 'Wähle dein Ziel',
+    sameRate: 'Wie getippt',
+    increase: '+{{percent}}\u00a0%',
+    suggestion: '{{rate}} SPM, {{label}}',
+  },
+};
