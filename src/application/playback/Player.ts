@@ -6,8 +6,10 @@ import {
 } from '@/domain/timeline/createSegmentWindow';
 import type { Program } from '@/domain/timeline/program';
 import { TOLERANCE } from '@/domain/timeline/rounding';
-import { getNextBeatSec } from '@/domain/timeline/segment';
+import { getNextBeatSec, type Segment } from '@/domain/timeline/segment';
 import type { ClickEngine } from '@/services/ClickEngine';
+
+import type { PlaybackDependencies } from './PlaybackController';
 
 /** Played segments are kept this long, because the screen lags by the audio delay. */
 const RETENTION_SEC = (2 * SETTINGS_RANGES.audioDelayMs.max) / 1000;
@@ -17,7 +19,10 @@ export class Player {
   readonly segments: SegmentWindow;
   /** Where the output last started, or where it is paused. */
   fromSec = 0;
+  private readonly engine: ClickEngine;
+  private readonly getSettings: PlaybackDependencies['getSettings'];
   private isPlaying = false;
+  private isMixing = false;
   private scheduledUntilSec = 0;
   /** True from a rewrite until a chunk ends without a pending edit. */
   private isCoalescing = false;
@@ -26,10 +31,12 @@ export class Player {
 
   /** `onFailure` is called, with the player paused, when the output cannot start or be rewritten. */
   constructor(
-    private readonly engine: ClickEngine,
+    { services, getSettings }: PlaybackDependencies,
     public program: Program,
     private readonly onFailure: () => void,
   ) {
+    this.engine = services.clickEngine;
+    this.getSettings = getSettings;
     this.segments = createSegmentWindow(program.timeline);
   }
 
@@ -39,14 +46,22 @@ export class Player {
     return Math.max(this.fromSec, this.engine.now() - delaySec);
   }
 
-  /** The first beat that an edit can affect. */
-  getEditBeatSec(): number {
-    const editSec = this.getEditSec();
-    return getNextBeatSec(this.segments.getSegmentAt(editSec), editSec);
+  /** The earliest time that an edit can affect, and the segment there. */
+  getEditPoint(): { segment: Segment; timeSec: number } {
+    const timeSec = this.getEditSec();
+    return { segment: this.segments.getSegmentAt(timeSec), timeSec };
   }
 
-  play(mixWithOtherAudio: boolean): void {
-    this.startOutput(mixWithOtherAudio).catch(() => this.fail());
+  play(): void {
+    this.startOutput().catch(() => this.fail());
+  }
+
+  /** Restarts the output if it plays with another "Play over other audio" setting. */
+  applyMixSetting(): void {
+    if (!this.isPlaying) return;
+    if (this.isMixing === this.getSettings().mixWithOtherAudio) return;
+    this.pause();
+    this.play();
   }
 
   pause(): void {
@@ -54,7 +69,7 @@ export class Player {
     this.engine.pause();
     this.fromSec = this.getPositionSec();
     this.isPlaying = false;
-    if (this.pendingBeatSec !== null) this.applyEdit();
+    this.flushEdit();
   }
 
   /**
@@ -70,10 +85,15 @@ export class Player {
     }
     this.program = program;
     if (this.isPlaying && this.isCoalescing) {
-      this.pendingBeatSec ??= this.getEditBeatSec();
+      const { segment, timeSec } = this.getEditPoint();
+      this.pendingBeatSec ??= getNextBeatSec(segment, timeSec);
     } else {
       this.applyEdit();
     }
+  }
+
+  flushEdit(): void {
+    if (this.pendingBeatSec !== null) this.applyEdit();
   }
 
   handleChunkEnded(): void {
@@ -93,7 +113,7 @@ export class Player {
     return Math.max(this.fromSec, this.engine.getEarliestEditSec());
   }
 
-  private async startOutput(mixWithOtherAudio: boolean): Promise<void> {
+  private async startOutput(): Promise<void> {
     const { engine, program, fromSec } = this;
     engine.prepareSounds(program.soundIds);
     engine.setVolume(program.source.volume);
@@ -102,7 +122,8 @@ export class Player {
     this.scheduleFrom(fromSec);
     this.isPlaying = true;
     this.isCoalescing = false;
-    await engine.startOutput({ fromSec, mixWithOtherAudio });
+    this.isMixing = this.getSettings().mixWithOtherAudio;
+    await engine.startOutput({ fromSec, mixWithOtherAudio: this.isMixing });
   }
 
   private applyEdit(): void {

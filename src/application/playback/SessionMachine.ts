@@ -1,40 +1,22 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { EndReason, Session } from '@/domain/history/session';
+import type { EndReason } from '@/domain/history/session';
 import { getSoundDurationSec } from '@/domain/sound/synthesizeSound';
-import type { PlaybackPosition } from '@/domain/timeline/playbackPosition';
-import { getPositionAt, type Program } from '@/domain/timeline/program';
-import { floorWithTolerance } from '@/domain/timeline/rounding';
-import type { Segment } from '@/domain/timeline/segment';
+import type { Program } from '@/domain/timeline/program';
 import {
   IDLE_SESSION_STATE,
   type PauseCause,
   type PlaybackState,
 } from '@/stores/playbackStore';
 
-import {
-  buildSessionRecord,
-  createSessionIdentity,
-  type SessionIdentity,
-} from './buildSessionRecord';
+import { ActiveSession } from './ActiveSession';
 import {
   createSessionNotifier,
   type SessionNotifier,
 } from './createSessionNotifier';
+import { getAudioDelaySec } from './getAudioDelaySec';
 import type { PlaybackDependencies } from './PlaybackController';
 import { Player } from './Player';
-
-const CHECKPOINT_INTERVAL_SEC = 5;
-
-type ActiveSession = {
-  identity: SessionIdentity;
-  player: Player;
-  /** `null` while playing. */
-  pause: { cause: PauseCause; date: Date } | null;
-  checkpointCount: number;
-  /** The segment that the media notification describes. */
-  notifiedSegment: Segment | null;
-};
 
 /**
  * One session at a time, for both tools: idle -> playing <-> paused -> idle.
@@ -55,36 +37,32 @@ export class SessionMachine {
     return this.session?.player ?? null;
   }
 
-  start(program: Program, state: Pick<PlaybackState, 'config' | 'plan'>): void {
-    const { services } = this.dependencies;
-    const isRepeatedStart =
-      this.session?.player.program.tool === program.tool && !this.session.pause;
-    if (isRepeatedStart) return;
+  /** `state` is published in the same update as the status. Returns false for a second Start of the playing tool. */
+  start(program: Program, state: Partial<PlaybackState>): boolean {
+    const { dependencies } = this;
+    const { status, tool } = dependencies.playbackStore.getState();
+    if (status === 'playing' && tool === program.tool) return false;
+
     this.stop();
-    const player: Player = new Player(services.clickEngine, program, () => {
+    const player: Player = new Player(dependencies, program, () => {
       if (player === this.getPlayer()) this.interrupt('outputFailure');
     });
-    const identity = createSessionIdentity(
-      services.generateId(),
-      services.clock.getDate(),
-    );
-    this.play(
-      {
-        identity,
-        player,
-        pause: null,
-        checkpointCount: 0,
-        notifiedSegment: null,
-      },
-      { ...state, tool: program.tool, sessionId: identity.id },
-    );
+    const session = new ActiveSession(dependencies, player);
+    this.session = session;
+    this.play(session, {
+      ...state,
+      tool: program.tool,
+      sessionId: session.id,
+      lastEndedSession: null,
+    });
     this.notifier.requestPermission();
+    return true;
   }
 
   pause(): void {
     const { session } = this;
-    if (!session || session.pause || !this.enterPause(session, 'user')) return;
-    this.writeCheckpoint(session);
+    if (!session || session.pause) return;
+    if (this.enterPause(session, 'user')) session.writeCheckpoint();
   }
 
   resume(): void {
@@ -94,12 +72,12 @@ export class SessionMachine {
   /** Pauses and saves the session as incomplete. A paused session keeps its cause. */
   interrupt(cause: Exclude<PauseCause, 'user'>): void {
     const { session } = this;
-    if (!session) return this.releaseTail();
+    if (!session) return this.stopTail();
     const wasPlaying = !session.pause;
     if (wasPlaying && !this.enterPause(session, cause)) return;
 
     const { sessionRecorder, noticeStore } = this.dependencies;
-    sessionRecorder.saveSession(this.buildRecord(session, 'interrupted'));
+    sessionRecorder.saveSession(session.buildRecord('interrupted'));
     if (!wasPlaying || cause === 'appClosed') return;
     this.notifier.announceInterruption(cause);
     if (cause === 'outputFailure') {
@@ -109,10 +87,10 @@ export class SessionMachine {
 
   stop(): void {
     const { session } = this;
-    if (!session) return this.releaseTail();
+    if (!session) return this.stopTail();
     session.player.pause();
     const isInterrupted = session.pause && session.pause.cause !== 'user';
-    if (this.hasReachedEnd(session)) this.end(session, 'finished');
+    if (session.hasReachedEnd()) this.end(session, 'finished');
     else this.end(session, isInterrupted ? 'interrupted' : 'stopped');
     this.releaseOutput();
   }
@@ -122,21 +100,25 @@ export class SessionMachine {
     this.session = null;
     this.dependencies.playbackStore.setState({
       ...IDLE_SESSION_STATE,
+      rampReachedBpm: null,
       lastEndedSession: null,
     });
   }
 
-  /** Restarts the output at the boundary, because a live edit would count the rewrite margin as run. */
+  stopTail(): void {
+    if (this.tail) this.releaseOutput();
+  }
+
+  /** Restarts the output at the new boundary, because a live edit would count the rewrite margin as run. */
   skipPhase(): void {
     const { session } = this;
-    if (!session) return;
+    if (!session?.getPlayedPosition().canSkip) return;
     const { player } = session;
-    if (!this.getPosition(player, 0).canSkip) return;
+    const skippedSec = player.getPositionSec();
+    const { endSec } = player.segments.getSegmentAt(skippedSec).phase;
     player.pause();
-    // The phase can have ended by itself since the check.
-    if (this.getPosition(player, 0).canSkip) {
-      player.segments.endPhaseAt(player.fromSec);
-    }
+    // The phase can end by itself between the two readings of the clock.
+    if (player.fromSec < endSec) player.segments.endPhaseAt(player.fromSec);
     if (session.pause) this.publishState(session);
     else this.play(session);
   }
@@ -152,41 +134,43 @@ export class SessionMachine {
     const { session, tail } = this;
     if (tail) {
       tail.player.handleChunkEnded();
-      const positionSec = tail.player.getPositionSec(this.getDelaySec());
-      if (positionSec >= tail.endSec) this.releaseOutput();
-    } else if (session) {
-      session.player.handleChunkEnded();
-      this.updatePosition();
-      if (this.session && !session.pause) this.recordProgress(session);
+      const delaySec = getAudioDelaySec(this.dependencies);
+      if (tail.player.getPositionSec(delaySec) >= tail.endSec) this.stopTail();
+      return;
     }
+    session?.player.handleChunkEnded();
+    this.updatePosition();
+    if (!this.session || this.session.pause) return;
+    this.session.writeCheckpointIfDue();
+    if (this.session.pollSegmentChange()) this.showNotification(this.session);
   }
 
-  /** Ends the session if it has played to its end, and otherwise publishes its position in the foreground. */
+  /** Finishes a session that has played to its end, and otherwise publishes its position in the foreground. */
   updatePosition(): void {
     const { session } = this;
     if (!session || session.pause) return;
+    if (session.hasReachedEnd()) return this.finish(session);
+
     const { services, playbackStore } = this.dependencies;
-    if (this.hasReachedEnd(session)) return this.finish(session);
     if (!services.appLifecycle.isActive()) return;
-    const position = this.getPosition(session.player, this.getDelaySec());
+    const position = session.getHeardPosition();
     if (!shallow(position, playbackStore.getState().position)) {
       playbackStore.setState({ position });
     }
   }
 
   private play(session: ActiveSession, state?: Partial<PlaybackState>): void {
-    this.session = session;
     session.pause = null;
-    session.player.play(this.dependencies.getSettings().mixWithOtherAudio);
-    this.publishState(session, { ...state, lastEndedSession: null });
+    session.player.play();
+    this.publishState(session, state);
   }
 
   /** Returns false if the session had already played to its end, which finishes it instead. */
   private enterPause(session: ActiveSession, cause: PauseCause): boolean {
     session.player.pause();
-    if (this.hasReachedEnd(session)) {
+    if (session.hasReachedEnd()) {
       this.finish(session);
-      this.releaseOutput();
+      this.stopTail();
       return false;
     }
     session.pause = { cause, date: this.dependencies.services.clock.getDate() };
@@ -194,37 +178,19 @@ export class SessionMachine {
     return true;
   }
 
-  private recordProgress(session: ActiveSession): void {
-    const { player } = session;
-    const positionSec = player.getPositionSec();
-    const { activeSec } = player.segments.getTotalsAt(positionSec);
-    const dueCount = floorWithTolerance(activeSec / CHECKPOINT_INTERVAL_SEC);
-    if (dueCount > session.checkpointCount) {
-      session.checkpointCount = dueCount;
-      this.writeCheckpoint(session);
-    }
-    const segment = player.segments.getSegmentAt(positionSec);
-    if (segment !== session.notifiedSegment && segment.segmentType !== 'end') {
-      session.notifiedSegment = segment;
-      const position = this.getPosition(player, 0);
-      this.notifier.showPlayback(player.program, position, true);
-    }
-  }
-
   private finish(session: ActiveSession): void {
     const { player } = session;
+    const { soundIds, tool } = player.program;
     const { startSec } = player.segments.getSegmentAt(player.getPositionSec());
-    const soundSec = Math.max(
-      ...player.program.soundIds.map(getSoundDurationSec),
-    );
-    this.tail = { player, endSec: startSec + soundSec };
+    const endSec = startSec + Math.max(...soundIds.map(getSoundDurationSec));
+    this.tail = { player, endSec };
     this.end(session, 'finished');
-    if (player.program.tool === 'cadence') this.notifier.announceRunComplete();
+    if (tool === 'cadence') this.notifier.announceRunComplete();
   }
 
   private end(session: ActiveSession, endReason: EndReason): void {
     const { sessionRecorder, playbackStore, noticeStore } = this.dependencies;
-    const record = this.buildRecord(session, endReason);
+    const record = session.buildRecord(endReason);
     const { id: sessionId, tool } = record;
     this.session = null;
     const saveResult = sessionRecorder.saveSession(record);
@@ -238,52 +204,28 @@ export class SessionMachine {
     }
   }
 
-  private releaseTail(): void {
-    if (this.tail) this.releaseOutput();
-  }
-
   private releaseOutput(): void {
     this.tail = null;
     this.dependencies.services.clickEngine.stop();
     this.notifier.hidePlayback();
   }
 
+  private showNotification(session: ActiveSession): void {
+    const { player, pause } = session;
+    const position = session.getPlayedPosition();
+    this.notifier.showPlayback(player.program, position, !pause);
+  }
+
   private publishState(
-    { player, pause }: ActiveSession,
+    session: ActiveSession,
     state?: Partial<PlaybackState>,
   ): void {
-    const position = this.getPosition(player, this.getDelaySec());
-    this.notifier.showPlayback(player.program, position, !pause);
+    this.showNotification(session);
     this.dependencies.playbackStore.setState({
       ...state,
-      status: pause ? 'paused' : 'playing',
-      pauseCause: pause?.cause ?? null,
-      position,
+      status: session.pause ? 'paused' : 'playing',
+      pauseCause: session.pause?.cause ?? null,
+      position: session.getHeardPosition(),
     });
-  }
-
-  private writeCheckpoint(session: ActiveSession): void {
-    const record = this.buildRecord(session, 'interrupted');
-    this.dependencies.sessionRecorder.writeCheckpoint(record);
-  }
-
-  private buildRecord(session: ActiveSession, endReason: EndReason): Session {
-    const { identity, player, pause } = session;
-    const endedAt = pause?.date ?? this.dependencies.services.clock.getDate();
-    return buildSessionRecord(identity, player, endReason, endedAt);
-  }
-
-  private hasReachedEnd({ player }: ActiveSession): boolean {
-    const positionSec = player.getPositionSec(this.getDelaySec());
-    return player.segments.getSegmentAt(positionSec).segmentType === 'end';
-  }
-
-  private getPosition(player: Player, delaySec: number): PlaybackPosition {
-    const positionSec = player.getPositionSec(delaySec);
-    return getPositionAt(player.program, player.segments, positionSec);
-  }
-
-  private getDelaySec(): number {
-    return 0;
   }
 }

@@ -5,6 +5,7 @@ import {
 import { TOLERANCE } from '@/domain/timeline/rounding';
 import { createEmitter } from '@/services/createEmitter';
 
+import { getAudioDelaySec } from './getAudioDelaySec';
 import type {
   BeatEvent,
   PlaybackController,
@@ -25,19 +26,20 @@ export type BeatReporter = {
 
 type Progress = { player: Player; reportedSec: number; lastFlashSec: number };
 
-export function createBeatReporter({
-  services: { clickEngine, haptics },
-  getSettings,
-}: PlaybackDependencies): BeatReporter {
+export function createBeatReporter(
+  dependencies: PlaybackDependencies,
+): BeatReporter {
+  const { services, getSettings } = dependencies;
+  const { clickEngine, haptics } = services;
   const beatEmitter = createEmitter<[BeatEvent]>();
   let progress: Progress | null = null;
 
-  function getDelaySec(): number {
-    return 0;
+  function getHeardSec(): number {
+    return clickEngine.now() - getAudioDelaySec(dependencies);
   }
 
   function isOnTime(timeSec: number): boolean {
-    return clickEngine.now() - getDelaySec() - timeSec <= MAX_LATENESS_SEC;
+    return getHeardSec() - timeSec <= MAX_LATENESS_SEC;
   }
 
   function shouldFlashOn(pulse: Pulse, lastFlashSec: number): boolean {
@@ -62,7 +64,7 @@ export function createBeatReporter({
     if (progress?.player !== player) {
       progress = { player, reportedSec: -Infinity, lastFlashSec: -Infinity };
     }
-    const heardSec = clickEngine.now() - getDelaySec();
+    const heardSec = getHeardSec();
     const startSec = player.fromSec - TOLERANCE;
     if (heardSec < startSec) return;
 
@@ -77,7 +79,7 @@ export function createBeatReporter({
       const isCountIn = segment.segmentType === 'countIn';
       beatEmitter.emit({ ...event, isCountIn, shouldFlash });
     }
-    clickEngine.emitDueBeat(getDelaySec());
+    clickEngine.emitDueBeat(getAudioDelaySec(dependencies));
   }
 
   return { reportDueBeats, onBeat: beatEmitter.subscribe };

@@ -28,14 +28,20 @@ function createSegmentDescriber(
   }));
 
   return ({ phase }, timeSec) => {
-    const entry = entries[phase.index];
+    // The start countdown shows the first phase, not yet begun.
+    const isCountdown = phase.index < 0;
+    const index = isCountdown ? 0 : phase.index;
+    const entry = entries[index];
     if (!entry) return {};
     const { planned, earlierSec, laterSec } = entry;
-    const nextPhase = phases[phase.index + 1] ?? null;
-    const playedSec = timeSec - phase.startSec;
+    const nextPhase = phases[index + 1] ?? null;
+    const playedSec = isCountdown ? 0 : timeSec - phase.startSec;
     const phaseRemainingSec = planned.durationSec - playedSec;
     return {
       rate: planned.rate,
+      countInRemaining: isCountdown
+        ? ceilWithTolerance(phase.endSec - timeSec)
+        : 0,
       remainingSec: ceilFiniteSec(phaseRemainingSec + laterSec),
       phaseRemainingSec: ceilFiniteSec(phaseRemainingSec),
       phaseDurationSec: ceilFiniteSec(planned.durationSec),
@@ -43,20 +49,24 @@ function createSegmentDescriber(
       setCount,
       nextPhase,
       isLastPhase: nextPhase === null,
-      canSkip: setCount !== null && nextPhase !== null,
+      canSkip: !isCountdown && setCount !== null && nextPhase !== null,
       profileOffsetSec: floorWithTolerance(earlierSec + playedSec),
     };
   };
 }
 
-export function buildCadenceProgram(plan: CadencePlan): Program {
-  const phases = listCadencePhases(plan);
+export function buildCadenceProgram(
+  plan: CadencePlan,
+  spmOffset: number,
+): Program {
+  const phases = listCadencePhases(plan, spmOffset);
   const soundIds: PlayableSoundId[] = [plan.soundId];
   if (sumDurationsSec(phases) < Infinity) soundIds.push('finishChime');
   if (phases.some(phase => phase.setNumber === 2)) soundIds.push('workChime');
   if (phases.some(phase => phase.phaseType === 'rest')) {
-    soundIds.push('restChime');
+    soundIds.push('restChime', 'restEndTick');
   }
+  if (plan.startCountdownSec > 0) soundIds.push('countIn');
   return {
     tool: 'cadence',
     source: plan,

@@ -15,6 +15,8 @@ import {
 import type { CadencePhase } from './cadencePhases';
 import type { CadencePlan } from './cadencePlan';
 
+const REST_END_TICK_LEADS_SEC = [3, 2, 1];
+
 /** The phase that is current where `previous` ends. */
 function getPhaseAfter(
   previous: Segment | null,
@@ -38,10 +40,38 @@ function getStartBeat(previous: Segment | null, planned: CadencePhase): number {
   return isStartingToRun ? ceilWithTolerance(beat) : beat;
 }
 
-function listCues(planned: CadencePhase, phase: Segment['phase']): Cue[] {
+function listChimes(planned: CadencePhase, phase: Segment['phase']): Cue[] {
   if (planned.setNumber === null || phase.index === 0) return [];
   const soundId = planned.phaseType === 'work' ? 'workChime' : 'restChime';
   return [{ timeSec: phase.startSec, soundId, gain: GAINS.chime }];
+}
+
+/** A short rest has fewer ticks, so that none cuts off its chime. */
+function listRestEndTicks(rest: CadencePhase, endSec: number): Cue[] {
+  return REST_END_TICK_LEADS_SEC.filter(
+    leadSec => leadSec < rest.durationSec,
+  ).map(leadSec => ({
+    timeSec: endSec - leadSec,
+    soundId: 'restEndTick',
+    gain: GAINS.restEndTick,
+  }));
+}
+
+/** One tick a second, as the phase before the first. */
+function buildCountdownSegment(endSec: number): Segment {
+  return {
+    ...BASE_SEGMENT,
+    segmentType: 'countIn',
+    rate: 60,
+    endSec,
+    pattern: buildPulsePattern(1, () => ({
+      soundId: 'countIn',
+      gain: GAINS.countIn,
+      pitch: 'normal',
+      layer: 'cue',
+    })),
+    phase: { ...BASE_SEGMENT.phase, index: -1, endSec },
+  };
 }
 
 function buildEndSegment(phase: Segment['phase']): Segment {
@@ -66,14 +96,18 @@ export function buildCadenceTimeline(
     layer: 'a',
   }));
 
-  return previous => {
-    const phase = getPhaseAfter(previous, phases);
-    const planned = phases[phase.index];
-    if (!planned) return buildEndSegment(phase);
-
+  function buildPhaseSegment(
+    planned: CadencePhase,
+    phase: Segment['phase'],
+    previous: Segment | null,
+  ): Segment {
+    const isRest = planned.phaseType === 'rest';
+    const ticks =
+      isRest && plan.hasRestEndTicks
+        ? listRestEndTicks(planned, phase.endSec)
+        : [];
     // A rest's cue click is dropped if it is less than one work interval before the next set.
-    const nextWork =
-      planned.phaseType === 'rest' ? phases[phase.index + 1] : undefined;
+    const nextWork = isRest ? phases[phase.index + 1] : undefined;
     return {
       ...BASE_SEGMENT,
       segmentType: planned.phaseType,
@@ -85,9 +119,28 @@ export function buildCadenceTimeline(
       patternEndSec: nextWork
         ? phase.endSec - 60 / nextWork.rate + 2 * TOLERANCE
         : Infinity,
-      cues: listCues(planned, phase),
+      cues: [...listChimes(planned, phase), ...ticks],
       phase,
       completionSec: phase.endSec === Infinity ? 0 : Infinity,
     };
+  }
+
+  const countdown = buildCountdownSegment(plan.startCountdownSec);
+
+  return previous => {
+    if (!previous && countdown.endSec > 0) return countdown;
+    const phase = getPhaseAfter(previous, phases);
+    if (previous && phase.index < 0) {
+      // An edit has cut the countdown, whose beats are seconds.
+      return {
+        ...countdown,
+        startSec: previous.endSec,
+        startBeat: previous.endSec,
+      };
+    }
+    const planned = phases[phase.index];
+    return planned
+      ? buildPhaseSegment(planned, phase, previous)
+      : buildEndSegment(phase);
   };
 }

@@ -1,6 +1,11 @@
+import { clampToRange } from '@/domain/integerRange';
 import type { PlannedPhase } from '@/domain/timeline/segment';
 
-import type { CadenceMode, CadencePlan } from './cadencePlan';
+import {
+  CADENCE_RANGES,
+  type CadenceMode,
+  type CadencePlan,
+} from './cadencePlan';
 
 export type CadencePhase = PlannedPhase & {
   /** One-based; `null` in modes without sets. A rest has the number of the set before it. */
@@ -65,7 +70,17 @@ const PHASE_LISTS: Record<CadenceMode, (plan: CadencePlan) => CadencePhase[]> =
     ramp: listRampPhases,
   };
 
-/** Also accepts an invalid plan, so that a screen can preview it. */
-export function listCadencePhases(plan: CadencePlan): CadencePhase[] {
-  return PHASE_LISTS[plan.mode](plan);
+/** Adds `spmOffset` to the rate of all work. Also accepts an invalid plan, so that a screen can preview it. */
+export function listCadencePhases(
+  plan: CadencePlan,
+  spmOffset = 0,
+): CadencePhase[] {
+  return PHASE_LISTS[plan.mode](plan).map(phase =>
+    phase.phaseType === 'work'
+      ? {
+          ...phase,
+          rate: clampToRange(phase.rate + spmOffset, CADENCE_RANGES.spm),
+        }
+      : phase,
+  );
 }

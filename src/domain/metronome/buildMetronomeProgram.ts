@@ -13,7 +13,7 @@ import {
 } from './buildMetronomeTimeline';
 import { getLayerBSoundId } from './getLayerBSoundId';
 import type { MetronomeConfig } from './metronomeConfig';
-import { getNextRampBpm, isTempoRampMode } from './tempoRamp';
+import { getNextRampBpm, isTempoRampMode, type RampControl } from './tempoRamp';
 
 type PositionFields = Partial<PlaybackPosition>;
 
@@ -40,15 +40,23 @@ function describeFermata(segment: Segment, timeSec: number): PositionFields {
 
 function describeMode(
   config: MetronomeConfig,
-  { rate, phase }: Segment,
+  { isHeld, restart }: RampControl,
+  segment: Segment,
 ): PositionFields {
+  const { rate, phase, measureIndex, segmentType } = segment;
   if (config.mode === 'loopFermata') {
     return { repeatNumber: phase.index + 1, repeatCount: config.loopRepeats };
   }
-  if (isTempoRampMode(config.mode) && rate !== config.rampEndBpm) {
-    return { nextRate: getNextRampBpm(config, rate) };
+  if (!isTempoRampMode(config.mode)) return {};
+  if (
+    restart &&
+    restart.measureIndex > measureIndex &&
+    segmentType === 'work'
+  ) {
+    return { nextRate: restart.bpm };
   }
-  return {};
+  const isSteady = isHeld || rate === config.rampEndBpm;
+  return { nextRate: isSteady ? null : getNextRampBpm(config, rate) };
 }
 
 export function buildMetronomeProgram(
@@ -67,7 +75,7 @@ export function buildMetronomeProgram(
       rate: segment.rate === 0 ? config.bpm : segment.rate,
       ...describeMeasure(segment, timeSec),
       ...describeFermata(segment, timeSec),
-      ...describeMode(config, segment),
+      ...describeMode(config, options.ramp, segment),
     }),
   };
 }

@@ -9,9 +9,9 @@ import {
 import type { MetronomeConfig } from './metronomeConfig';
 import { buildCountInPattern, buildMeasurePattern } from './metronomePatterns';
 import { MODE_SEGMENT_BUILDERS, playUntilMeasure } from './modeSegments';
-import { isTempoRampMode } from './tempoRamp';
+import { isTempoRampMode, type RampControl } from './tempoRamp';
 
-export type MetronomeOptions = { countInMeasures: number };
+export type MetronomeOptions = { countInMeasures: number; ramp: RampControl };
 
 /** An endless segment that starts where `previous` ends, which is always on a beat. */
 function continueSegment(previous: Segment): Segment {
@@ -29,11 +29,11 @@ function continueSegment(previous: Segment): Segment {
 
 export function buildMetronomeTimeline(
   config: MetronomeConfig,
-  { countInMeasures }: MetronomeOptions,
+  { countInMeasures, ramp }: MetronomeOptions,
 ): Timeline {
   const firstSegment: Segment = {
     ...BASE_SEGMENT,
-    rate: config.rampStartBpm,
+    rate: ramp.restart?.bpm ?? config.rampStartBpm,
     measureIndex: 0 - countInMeasures,
   };
 
@@ -53,6 +53,6 @@ export function buildMetronomeTimeline(
 
     if (isMidMeasure) return playUntilMeasure(segment, start.measureIndex + 1);
     if (isCountIn) return playUntilMeasure(segment, 0);
-    return MODE_SEGMENT_BUILDERS[config.mode](config, segment);
+    return MODE_SEGMENT_BUILDERS[config.mode](config, segment, ramp);
   };
 }

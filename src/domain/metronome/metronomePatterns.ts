@@ -7,28 +7,33 @@ import {
 } from '@/domain/timeline/clickPattern';
 
 import { getLayerBSoundId } from './getLayerBSoundId';
-import type {
-  AccentLevel,
-  MetronomeConfig,
-  Subdivision,
-} from './metronomeConfig';
+import type { AccentLevel, MetronomeConfig } from './metronomeConfig';
 
-/** The offsets, in beats, of the clicks that follow a beat. */
-const SUBDIVISION_OFFSETS: Record<Subdivision, number[]> = {
-  quarter: [],
-  eighth: [1 / 2],
-  triplet: [1 / 3, 2 / 3],
-  sixteenth: [1 / 4, 2 / 4, 3 / 4],
-};
+type MeasureClicks = Omit<ClickPattern, 'gap'>;
+
+/** The offsets, in beats, of the clicks that follow a beat. Swing delays the second click of each pair. */
+function listSubdivisionOffsets(config: MetronomeConfig): number[] {
+  const swing = config.swingPercent / 100;
+  switch (config.subdivision) {
+    case 'quarter':
+      return [];
+    case 'eighth':
+      return [swing];
+    case 'triplet':
+      return [1 / 3, 2 / 3];
+    case 'sixteenth':
+      return [swing / 2, 1 / 2, (1 + swing) / 2];
+  }
+}
 
 function getBeatPitch(level: AccentLevel, beatInMeasure: number): ClickPitch {
   if (level !== 'accent') return 'normal';
   return beatInMeasure === 0 ? 'downbeat' : 'accent';
 }
 
-function buildAccentPattern(config: MetronomeConfig): ClickPattern {
+function buildAccentClicks(config: MetronomeConfig): MeasureClicks {
   const { beatsPerMeasure, accents, soundId } = config;
-  const subdivisionOffsets = SUBDIVISION_OFFSETS[config.subdivision];
+  const subdivisionOffsets = listSubdivisionOffsets(config);
   const beatLevels = Array.from(
     { length: beatsPerMeasure },
     (_, beat) => accents[beat] ?? 'normal',
@@ -46,12 +51,15 @@ function buildAccentPattern(config: MetronomeConfig): ClickPattern {
   return { beatsPerMeasure, beatLevels, clicks, lanes: [] };
 }
 
-function buildPolyPattern(config: MetronomeConfig): ClickPattern {
+function buildPolyClicks(config: MetronomeConfig): MeasureClicks {
   const { beatsPerMeasure } = config;
-  const lanes = [
+  const layers = [
     { layer: 'a', clickCount: config.polyA, soundId: config.soundId },
     { layer: 'b', clickCount: config.polyB, soundId: getLayerBSoundId(config) },
   ] as const;
+  const lanes = layers.filter(({ layer }) =>
+    layer === 'a' ? !config.isPolyAMuted : !config.isPolyBMuted,
+  );
   const clicks = lanes
     .flatMap(({ layer, clickCount, soundId }) =>
       Array.from({ length: clickCount }, (_, index): PatternClick => ({
@@ -71,9 +79,14 @@ function buildPolyPattern(config: MetronomeConfig): ClickPattern {
 }
 
 export function buildMeasurePattern(config: MetronomeConfig): ClickPattern {
-  return config.mode === 'poly'
-    ? buildPolyPattern(config)
-    : buildAccentPattern(config);
+  const { audibleMeasureCount: audibleCount, mutedMeasureCount } = config;
+  const cycleLength = audibleCount + mutedMeasureCount;
+  return {
+    ...(config.mode === 'poly'
+      ? buildPolyClicks(config)
+      : buildAccentClicks(config)),
+    gap: mutedMeasureCount > 0 ? { audibleCount, cycleLength } : null,
+  };
 }
 
 export function buildCountInPattern(config: MetronomeConfig): ClickPattern {

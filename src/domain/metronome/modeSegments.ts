@@ -2,13 +2,17 @@ import { SILENT_PATTERN } from '@/domain/timeline/clickPattern';
 import { getBeatTimeSec, type Segment } from '@/domain/timeline/segment';
 
 import type { MetronomeConfig, MetronomeMode } from './metronomeConfig';
-import { getNextRampBpm } from './tempoRamp';
+import { getNextRampBpm, type RampControl } from './tempoRamp';
 
 /**
  * Decides what a mode plays from a measure boundary on. `start` is an endless work segment
  * at that boundary, with the phase of the segment before it, and in a ramp also with its rate.
  */
-type ModeSegmentBuilder = (config: MetronomeConfig, start: Segment) => Segment;
+type ModeSegmentBuilder = (
+  config: MetronomeConfig,
+  start: Segment,
+  ramp: RampControl,
+) => Segment;
 
 /** Ends the segment where the measure `endMeasure` begins. */
 export function playUntilMeasure(start: Segment, endMeasure: number): Segment {
@@ -39,15 +43,31 @@ function buildSteadySegment(config: MetronomeConfig, start: Segment): Segment {
   return playUntilMeasure({ ...start, completionSec: Infinity }, measureLimit);
 }
 
-function buildRampSegment(config: MetronomeConfig, start: Segment): Segment {
-  const { rampEveryMeasures, rampEndBpm } = config;
+/** Begins another step if one is due at `start`. */
+function selectRampStep(
+  config: MetronomeConfig,
+  start: Segment,
+  { isHeld, restart }: RampControl,
+): Segment {
+  if (restart?.measureIndex === start.measureIndex) {
+    return { ...beginNextPhase(start), rate: restart.bpm };
+  }
   const isStepDue =
-    start.measureIndex >= start.phase.startMeasure + rampEveryMeasures;
-  const step = isStepDue
+    start.measureIndex >= start.phase.startMeasure + config.rampEveryMeasures;
+  return isStepDue && !isHeld
     ? { ...beginNextPhase(start), rate: getNextRampBpm(config, start.rate) }
     : start;
-  if (step.rate !== rampEndBpm) {
-    return playUntilMeasure(step, step.phase.startMeasure + rampEveryMeasures);
+}
+
+function buildRampSegment(
+  config: MetronomeConfig,
+  start: Segment,
+  ramp: RampControl,
+): Segment {
+  const step = selectRampStep(config, start, ramp);
+  if (step.rate !== config.rampEndBpm) {
+    const endMeasure = step.phase.startMeasure + config.rampEveryMeasures;
+    return ramp.isHeld ? step : playUntilMeasure(step, endMeasure);
   }
   const measureEndSec = playUntilMeasure(step, step.measureIndex + 1).endSec;
   return {

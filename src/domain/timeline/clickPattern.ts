@@ -22,6 +22,8 @@ export type ClickPattern = {
   clicks: readonly PatternClick[];
   /** The layers that the screen shows as lanes of evenly spaced clicks. */
   lanes: readonly { layer: 'a' | 'b'; clickCount: number }[];
+  /** The gap trainer: of every `cycleLength` measures, only the first `audibleCount` sound. */
+  gap: { audibleCount: number; cycleLength: number } | null;
 };
 
 export const SILENT_PATTERN: ClickPattern = {
@@ -29,7 +31,15 @@ export const SILENT_PATTERN: ClickPattern = {
   beatLevels: ['mute'],
   clicks: [],
   lanes: [],
+  gap: null,
 };
+
+export function isGapMeasure(
+  { gap }: ClickPattern,
+  measureIndex: number,
+): boolean {
+  return gap !== null && measureIndex % gap.cycleLength >= gap.audibleCount;
+}
 
 /** One click per beat, such as a count-in or a run's step. */
 export function buildPulsePattern(
@@ -60,4 +70,5 @@ export const GAINS = {
   countIn: 0.8,
   step: 1,
   chime: 1,
+  restEndTick: 0.5,
 } as const;

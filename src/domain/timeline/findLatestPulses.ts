@@ -1,5 +1,6 @@
 import type { AccentLevel } from '@/domain/metronome/metronomeConfig';
 
+import { isGapMeasure } from './clickPattern';
 import { floorWithTolerance, TOLERANCE } from './rounding';
 import { getBeatAt, getBeatTimeSec, locateBeat, type Segment } from './segment';
 
@@ -18,7 +19,8 @@ export function findLatestPulses(segment: Segment, timeSec: number): Pulse[] {
   if (segment.rate === 0) return [];
   const { beatsPerMeasure, beatLevels, lanes } = segment.pattern;
   const beat = getBeatAt(segment, timeSec);
-  const { beatInMeasure } = locateBeat(segment, beat);
+  const { measureIndex, beatInMeasure } = locateBeat(segment, beat);
+  if (isGapMeasure(segment.pattern, measureIndex)) return [];
 
   function findPulse(lane: Pulse['lane'], pulseCount: number): Pulse {
     const intervalBeats = beatsPerMeasure / pulseCount;

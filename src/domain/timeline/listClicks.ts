@@ -1,4 +1,4 @@
-import type { ClickSound } from './clickPattern';
+import { type ClickSound, isGapMeasure } from './clickPattern';
 import { TOLERANCE } from './rounding';
 import {
   getBeatAt,
@@ -55,6 +55,7 @@ function listPatternClicks(
 
   const clicks: Click[] = [];
   for (let index = first.measureIndex; index <= last.measureIndex; index++) {
+    if (isGapMeasure(pattern, index)) continue;
     const measureBeat =
       segment.measureStartBeat +
       (index - segment.measureIndex) * pattern.beatsPerMeasure;

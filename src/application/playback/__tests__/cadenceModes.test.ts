@@ -1,4 +1,3 @@
-import { launchPlayback } from '@test/launchPlayback';
 import {
   buildPlan,
   CADENCE_RAMP_PLAN,
@@ -7,14 +6,7 @@ import {
   TWO_SET_PLAN,
 } from '@test/playbackFixtures';
 
-import type { CadencePlan } from '@/domain/cadence/cadencePlan';
-
-function runFor(durationSec: number, plan: CadencePlan) {
-  const app = launchPlayback();
-  app.startCadence(plan);
-  app.advanceSec(durationSec);
-  return app;
-}
+import { runFor } from './playbackSetup';
 
 describe('totals', () => {
   it.each([

@@ -5,31 +5,26 @@ import {
   SHORT_RAMP_CONFIG,
 } from '@test/playbackFixtures';
 
+import { playFor } from './playbackSetup';
+
 const slowConfig = buildConfig({ bpm: 60 });
 
-function playFor(durationSec: number, config = slowConfig) {
-  const app = launchPlayback();
-  app.startMetronome(config);
-  app.advanceSec(durationSec);
-  return app;
-}
-
 it('applies a tempo from the next beat', () => {
-  const app = playFor(1.3);
+  const app = playFor(1.3, slowConfig);
   app.updateMetronome({ ...slowConfig, bpm: 120 });
   app.advanceSec(1.8);
   expect(app.getClickTimes()).toEqual([0, 1, 2, 2.5, 3]);
 });
 
 it('leaves a beat inside the rewrite margin unchanged', () => {
-  const app = playFor(1.9);
+  const app = playFor(1.9, slowConfig);
   app.updateMetronome({ ...slowConfig, soundId: 'bell' });
   app.advanceSec(1.2);
   expect(app.getClickTimes('bell')).toEqual([3]);
 });
 
 it('continues the totals across a tempo change', () => {
-  const app = playFor(9.5);
+  const app = playFor(9.5, slowConfig);
   app.updateMetronome({ ...slowConfig, bpm: 120 });
   app.advanceSec(10.5);
   app.stop();
@@ -39,7 +34,7 @@ it('continues the totals across a tempo change', () => {
 });
 
 it('applies a beat count from the next measure', () => {
-  const app = playFor(1.3);
+  const app = playFor(1.3, slowConfig);
   app.updateMetronome({ ...slowConfig, beatsPerMeasure: 2 });
   app.advanceSec(7);
   const downbeats = app.clickEngine.playedClicks.filter(
@@ -49,7 +44,7 @@ it('applies a beat count from the next measure', () => {
 });
 
 it('merges a burst of edits into a second rewrite with the last value', () => {
-  const app = playFor(1.3);
+  const app = playFor(1.3, slowConfig);
   const cancelClicksFrom = jest.spyOn(app.clickEngine, 'cancelClicksFrom');
   for (let bpm = 61; bpm <= 120; bpm++)
     app.updateMetronome({ ...slowConfig, bpm });
@@ -61,13 +56,13 @@ it('merges a burst of edits into a second rewrite with the last value', () => {
 });
 
 it('applies the volume at once', () => {
-  const app = playFor(1);
+  const app = playFor(1, slowConfig);
   app.updateMetronome({ ...slowConfig, volume: 0.3 });
   expect(app.clickEngine.volume).toBe(0.3);
 });
 
 it('applies an edit made while paused', () => {
-  const app = playFor(1.9);
+  const app = playFor(1.9, slowConfig);
   app.pause();
   app.updateMetronome({ ...slowConfig, bpm: 120, volume: 0.3 });
   app.resume();
@@ -77,7 +72,7 @@ it('applies an edit made while paused', () => {
 });
 
 it('saves and stops when the mode changes', () => {
-  const app = playFor(6);
+  const app = playFor(6, slowConfig);
   app.updateMetronome({ ...slowConfig, mode: 'poly' });
   expect(app.getState().status).toBe('idle');
   expect(app.getSessions()).toMatchObject([{ mode: 'regular', activeSec: 6 }]);
@@ -100,7 +95,7 @@ it("keeps a ramp's schedule when its sound changes", () => {
 });
 
 it('finishes the measure when "Stop after" drops below it', () => {
-  const app = playFor(9.3);
+  const app = playFor(9.3, slowConfig);
   app.updateMetronome({ ...slowConfig, measureLimit: 1 });
   app.advanceSec(5);
   expect(app.getSessions()).toMatchObject([{ activeSec: 12, beats: 12 }]);

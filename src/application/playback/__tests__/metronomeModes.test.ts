@@ -3,12 +3,7 @@ import { buildConfig, SHORT_RAMP_CONFIG } from '@test/playbackFixtures';
 
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
 
-function playFor(durationSec: number, fields: Partial<MetronomeConfig>) {
-  const app = launchPlayback();
-  app.startMetronome(buildConfig(fields));
-  app.advanceSec(durationSec);
-  return app;
-}
+import { playFor } from './playbackSetup';
 
 describe('Regular', () => {
   it('plays 10,380 beats in one hour at 173 BPM and the next at 3600 s', () => {

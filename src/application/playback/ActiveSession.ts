@@ -1,0 +1,114 @@
+import { toLocalDate } from '@/domain/history/localDate';
+import type { EndReason, Session } from '@/domain/history/session';
+import type { PlaybackPosition } from '@/domain/timeline/playbackPosition';
+import { getPositionAt } from '@/domain/timeline/program';
+import {
+  floorWithTolerance,
+  roundWithTolerance,
+  TOLERANCE,
+} from '@/domain/timeline/rounding';
+import type { Segment } from '@/domain/timeline/segment';
+import type { PauseCause } from '@/stores/playbackStore';
+
+import { getAudioDelaySec } from './getAudioDelaySec';
+import type { PlaybackDependencies } from './PlaybackController';
+import type { Player } from './Player';
+
+const CHECKPOINT_INTERVAL_SEC = 5;
+
+/** A playing or paused session. It derives its position and its record from the player. */
+export class ActiveSession {
+  readonly id: string;
+  /** `null` while playing. */
+  pause: { cause: PauseCause; date: Date } | null = null;
+  private readonly identity: Pick<Session, 'id' | 'startedAt' | 'localDate'>;
+  private checkpointCount = 0;
+  private lastSegment: Segment | null = null;
+
+  constructor(
+    private readonly dependencies: PlaybackDependencies,
+    readonly player: Player,
+  ) {
+    const { clock, generateId } = dependencies.services;
+    const now = clock.getDate();
+    this.id = generateId();
+    this.identity = {
+      id: this.id,
+      startedAt: now.toISOString(),
+      localDate: toLocalDate(now),
+    };
+  }
+
+  getPlayedPosition(): PlaybackPosition {
+    const { program, segments } = this.player;
+    return getPositionAt(program, segments, this.player.getPositionSec());
+  }
+
+  /** Lags the played position by the audio delay. */
+  getHeardPosition(): PlaybackPosition {
+    const { program, segments } = this.player;
+    return getPositionAt(program, segments, this.getHeardSec());
+  }
+
+  hasReachedEnd(): boolean {
+    const segment = this.player.segments.getSegmentAt(this.getHeardSec());
+    return segment.segmentType === 'end';
+  }
+
+  /** Whether another segment, other than the end, is playing than at the previous call. */
+  pollSegmentChange(): boolean {
+    const { player, lastSegment } = this;
+    const segment = player.segments.getSegmentAt(player.getPositionSec());
+    this.lastSegment = segment;
+    return segment !== lastSegment && segment.segmentType !== 'end';
+  }
+
+  writeCheckpoint(): void {
+    const record = this.buildRecord('interrupted');
+    this.dependencies.sessionRecorder.writeCheckpoint(record);
+  }
+
+  writeCheckpointIfDue(): void {
+    const { player } = this;
+    const { activeSec } = player.segments.getTotalsAt(player.getPositionSec());
+    const dueCount = floorWithTolerance(activeSec / CHECKPOINT_INTERVAL_SEC);
+    if (dueCount <= this.checkpointCount) return;
+    this.checkpointCount = dueCount;
+    this.writeCheckpoint();
+  }
+
+  /** The session as played so far. */
+  buildRecord(endReason: EndReason): Session {
+    const { program, segments } = this.player;
+    const positionSec = this.player.getPositionSec();
+    const totals = segments.getTotalsAt(positionSec);
+    const { completionSec } = segments.getSegmentAt(positionSec);
+    const avgRate =
+      totals.workSec > 0 ? totals.workRateSec / totals.workSec : 0;
+    const endedAt =
+      this.pause?.date ?? this.dependencies.services.clock.getDate();
+    return {
+      ...this.identity,
+      tool: program.tool,
+      mode: program.source.mode,
+      endedAt: endedAt.toISOString(),
+      activeSec: floorWithTolerance(totals.activeSec),
+      avgRate: Math.round(avgRate * 1000) / 1000,
+      peakRate: totals.peakRate,
+      beats: totals.beatCount,
+      steps:
+        program.tool === 'cadence'
+          ? roundWithTolerance(totals.stepCount)
+          : null,
+      completed:
+        endReason === 'finished' ||
+        (endReason === 'stopped' && positionSec + TOLERANCE >= completionSec),
+      endReason,
+      configSnapshot: JSON.stringify(program.source),
+    };
+  }
+
+  private getHeardSec(): number {
+    return this.player.getPositionSec(getAudioDelaySec(this.dependencies));
+  }
+}
