@@ -154,8 +154,10 @@ export function createClickEngine(output: AudioOutput): ClickEngine {
     pause,
     stop,
     setVolume: output.setVolume,
-    previewSound: soundId => {
-      if (!playback) void previewPlayer.playSound(soundId);
+    previewSound: (soundId, volume) => {
+      if (playback) return;
+      output.setVolume(volume);
+      void previewPlayer.playSound(soundId);
     },
     emitDueBeat: delaySec => {
       if (!playback?.stream) return;

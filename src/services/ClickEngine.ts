@@ -57,7 +57,7 @@ export type ClickEngine = {
   /** `volume` is in [0, 1]. */
   setVolume: (volume: number) => void;
   /** Plays one click without a session or a focus request. Does nothing during playback. */
-  previewSound: (soundId: SoundId) => void;
+  previewSound: (soundId: SoundId, volume: number) => void;
   /** Calls the `onBeat` listeners for the latest unreported beat at or before `now() - delaySec`. */
   emitDueBeat: (delaySec: number) => void;
   /** Emits `onInterrupted` if the audio clock has stopped. Call it when the app returns to the foreground. */

@@ -11,7 +11,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function startPreview() {
   const setup = createEngine();
-  setup.engine.previewSound('bell');
+  setup.engine.previewSound('bell', 1);
   await flushPromises();
   return setup;
 }
@@ -43,8 +43,8 @@ test('the output is suspended after a preview', async () => {
 test('only the last of several quick previews plays', async () => {
   const { output, engine } = await startPreview();
 
-  engine.previewSound('triangle');
-  engine.previewSound('click');
+  engine.previewSound('triangle', 1);
+  engine.previewSound('click', 1);
   await flushPromises();
   output.advanceSec(3);
 
@@ -53,7 +53,7 @@ test('only the last of several quick previews plays', async () => {
 
 test('a start replaces a pending preview', async () => {
   const { output, engine, train } = createEngine();
-  engine.previewSound('bell');
+  engine.previewSound('bell', 1);
 
   await train.start();
 
@@ -72,7 +72,7 @@ test('a start replaces a playing preview', async () => {
 test('a preview does nothing during playback', async () => {
   const { output, engine } = await startEngine();
 
-  engine.previewSound('bell');
+  engine.previewSound('bell', 1);
   await flushPromises();
 
   expect(output).toMatchObject({ createdQueueCount: 1, hasAudioFocus: true });
@@ -94,8 +94,17 @@ test('a failed preview releases the output', async () => {
     throw new Error('No audio device');
   };
 
-  engine.previewSound('bell');
+  engine.previewSound('bell', 1);
   await flushPromises();
 
   expect(output.isRunning).toBe(false);
+});
+
+test('a preview plays at its own volume after a muted session', () => {
+  const { engine, output } = createEngine();
+  engine.setVolume(0);
+
+  engine.previewSound('bell', 0.8);
+
+  expect(output.volume).toBe(0.8);
 });

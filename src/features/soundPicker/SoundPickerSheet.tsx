@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DEFAULT_VOLUME } from '@/domain/preset';
 import { SOUND_IDS, type SoundId } from '@/domain/sound/soundId';
 import { useServices } from '@/services/ServicesContext';
 import { Sheet } from '@/ui/Sheet';
@@ -13,12 +14,15 @@ type SoundPickerSheetProps = {
   onClose: () => void;
   title: string;
   soundId: SoundId;
+  /** The volume of the preview. */
+  volume?: number;
   onChange: (soundId: SoundId) => void;
 };
 
 /** Selecting a sound plays it and keeps the sheet open, so that users can compare. */
 export function SoundPickerSheet({
   soundId,
+  volume = DEFAULT_VOLUME,
   onChange,
   ...sheetProps
 }: SoundPickerSheetProps): ReactElement {
@@ -26,7 +30,7 @@ export function SoundPickerSheet({
   const { clickEngine } = useServices();
 
   const selectSound = (selectedId: SoundId): void => {
-    clickEngine.previewSound(selectedId);
+    clickEngine.previewSound(selectedId, volume);
     onChange(selectedId);
   };
 

@@ -8,6 +8,7 @@ import { SoundPickerSheet } from './SoundPickerSheet';
 
 type SoundTileProps = {
   soundId: SoundId;
+  volume?: number;
   onChange: (soundId: SoundId) => void;
   className?: string;
   testID: string;
@@ -15,6 +16,7 @@ type SoundTileProps = {
 
 export function SoundTile({
   soundId,
+  volume,
   onChange,
   ...tileProps
 }: SoundTileProps): ReactElement {
@@ -33,6 +35,7 @@ export function SoundTile({
         onClose={() => setIsOpen(false)}
         title={t('common.sound')}
         soundId={soundId}
+        volume={volume}
         onChange={onChange}
       />
     </>
