@@ -31,3 +31,16 @@ export async function typeNumber(page: Page, testId: string, text: string) {
   await page.getByTestId(testId).fill(text);
   await page.getByTestId(testId).press('Enter');
 }
+
+/** Presses Import on the Settings screen and picks a file that holds `text`. */
+export async function importFile(page: Page, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressControls(page, 'settings-import-button');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'corrente-2027-01-13.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
