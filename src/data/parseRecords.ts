@@ -10,14 +10,14 @@ export type ParsedRecords<T> = {
 
 export function parseRecords<T>(
   values: unknown[],
-  { schema, isComplete, getKey, sort }: RecordType<T>,
+  { schema, getKey, sort }: RecordType<T>,
 ): ParsedRecords<T> {
   const records: T[] = [];
   const invalidValues: unknown[] = [];
   const duplicates: T[] = [];
   const keys = new Set<string>();
   for (const value of values) {
-    const record = isComplete?.(value) ? value : schema.safeParse(value).data;
+    const record = schema.safeParse(value).data;
     if (record === undefined) {
       invalidValues.push(value);
       continue;

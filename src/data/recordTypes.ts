@@ -19,13 +19,9 @@ import {
   type AppSettings,
 } from '@/domain/settings/appSettings';
 
-import { isCompleteSession } from './isCompleteSession';
-
 export type RecordType<T> = {
   /** Loose, so that a record carries its unknown fields to the next write. */
   schema: z.ZodType<T>;
-  /** A fast path: a value that passes is used as it is, and `schema` decides on every other. */
-  isComplete?: (value: unknown) => value is T;
   /** A value that is unique within a list. */
   getKey: (record: T) => string;
   sort?: (records: T[]) => T[];
@@ -54,7 +50,6 @@ export const PLAN_TYPE: RecordType<CadencePlan> = {
 
 export const SESSION_TYPE: RecordType<Session> = {
   schema: sessionSchema.loose(),
-  isComplete: isCompleteSession,
   getKey: session => session.id,
   sort: sortSessionsNewestFirst,
 };
