@@ -55,12 +55,12 @@ export class ActiveSession {
     return segment.segmentType === 'end';
   }
 
-  /** Whether another segment, other than the end, is playing than at the previous call. */
+  /** Whether another segment is playing than at the previous call. */
   pollSegmentChange(): boolean {
     const { player, lastSegment } = this;
     const segment = player.segments.getSegmentAt(player.getPositionSec());
     this.lastSegment = segment;
-    return segment !== lastSegment && segment.segmentType !== 'end';
+    return segment !== lastSegment;
   }
 
   writeCheckpoint(): void {

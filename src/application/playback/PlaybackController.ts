@@ -53,7 +53,7 @@ export type PlaybackController = {
   updateMetronome: (config: MetronomeConfig) => void;
   /** Takes every change of the current plan. Only the sound and the volume apply to a started run. */
   updateCadence: (plan: CadencePlan) => void;
-  /** Takes every change of the settings. */
+  /** Call it after every change of the settings: keep-awake and "Play over other audio" apply at once. */
   applySettings: () => void;
   pause: () => void;
   resume: () => void;

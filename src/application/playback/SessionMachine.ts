@@ -45,7 +45,8 @@ export class SessionMachine {
 
     this.stop();
     const player: Player = new Player(dependencies, program, () => {
-      if (player === this.getPlayer()) this.interrupt('outputFailure');
+      const owner = this.session ?? this.tail;
+      if (player === owner?.player) this.interrupt('outputFailure');
     });
     const session = new ActiveSession(dependencies, player);
     this.session = session;
@@ -213,6 +214,8 @@ export class SessionMachine {
   private showNotification(session: ActiveSession): void {
     const { player, pause } = session;
     const position = session.getPlayedPosition();
+    // With an audio delay, the played position reaches the end before the session finishes.
+    if (position.segmentType === 'end') return;
     this.notifier.showPlayback(player.program, position, !pause);
   }
 

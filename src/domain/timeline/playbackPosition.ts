@@ -16,6 +16,7 @@ export type PlaybackPosition = {
   /** One-based; 0 before the first beat. */
   measureNumber: number;
   beatCount: number;
+  /** Estimated; 0 for the metronome. */
   stepCount: number;
   elapsedSec: number;
   /** Of the whole run; `null` for the metronome and for a run without an end. */

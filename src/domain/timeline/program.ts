@@ -33,7 +33,8 @@ export function getPositionAt(
     ...IDLE_POSITION,
     segmentType: segment.segmentType,
     beatCount: totals.beatCount,
-    stepCount: roundWithTolerance(totals.stepCount),
+    stepCount:
+      program.tool === 'cadence' ? roundWithTolerance(totals.stepCount) : 0,
     elapsedSec: floorWithTolerance(totals.activeSec),
     ...program.describeSegment(segment, timeSec),
   };
