@@ -44,6 +44,8 @@ type RateDialProps = {
   onChange: (value: number) => void;
   isCompact?: boolean;
   isReadOnly?: boolean;
+  /** Shown instead of the center, which stays mounted so that a number being typed is kept. */
+  overlay?: ReactElement;
   /** The prefix of `-dial`, `-input`, `-increment-button` and `-decrement-button`. */
   testID: string;
 };
@@ -59,6 +61,7 @@ export function RateDial({
   onChange,
   isCompact = false,
   isReadOnly = false,
+  overlay,
   testID,
 }: RateDialProps): ReactElement {
   const { haptics } = useServices();
@@ -116,7 +119,10 @@ export function RateDial({
       </GestureDetector>
       <View
         pointerEvents="box-none"
-        className="absolute items-center justify-center"
+        className={twJoin(
+          'absolute items-center justify-center',
+          overlay && 'opacity-0',
+        )}
         style={{ height: layout.size }}
       >
         <Text variant="micro" color="muted" aria-hidden>
@@ -141,6 +147,15 @@ export function RateDial({
           {caption}
         </Text>
       </View>
+      {overlay && (
+        <View
+          pointerEvents="none"
+          className="absolute justify-center"
+          style={{ height: layout.size }}
+        >
+          {overlay}
+        </View>
+      )}
       <View
         pointerEvents="box-none"
         className={twJoin(
