@@ -1,14 +1,19 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
 
 import { useServices } from '@/services/ServicesContext';
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
+type ReadonlyStore<State> = {
+  getState: () => State;
+  subscribe: (onChange: () => void) => Unsubscribe;
+};
 
 /**
  * zustand's `useStore`, except that a change in the background renders only when the app returns.
  * On a locked Android phone, the native updates of each render would queue without bound.
  */
 export function useForegroundStore<State, Slice>(
-  store: Pick<StoreApi<State>, 'getState' | 'subscribe'>,
+  store: ReadonlyStore<State>,
   selector: (state: State) => Slice,
 ): Slice {
   const { appLifecycle } = useServices();

@@ -1,3 +1,37 @@
 import type { Translation } from '@/i18n/Translation';
 
-export const reflection: Translation<'reflection'> = {};
+export const reflection: Translation<'reflection'> = {
+  title: 'Rückblick',
+  add: 'Rückblick schreiben',
+  edit: 'Rückblick bearbeiten',
+  delete: 'Rückblick löschen',
+  deleteTitle: 'Diesen Rückblick löschen?',
+  deleteMessage: 'Die Einheit bleibt im Verlauf.',
+  moodQuestion: 'Wie hat es sich angefühlt?',
+  moods: {
+    rough: 'Mies',
+    hard: 'Zäh',
+    okay: 'Okay',
+    good: 'Gut',
+    great: 'Super',
+  },
+  moodScore: 'Stimmung {{mood}} von {{maxMood}}',
+  moodError: 'Wähle, wie es sich angefühlt hat.',
+  note: 'Notiz',
+  notePlaceholder: 'Was lief gut? Was probierst du beim nächsten Mal?',
+  noteError_one: 'Deine Notiz ist {{value}} Zeichen zu lang.',
+  noteError_other: 'Deine Notiz ist {{value}} Zeichen zu lang.',
+  tags: 'Stichwörter',
+  suggestedTags: {
+    metronome: ['Locker', 'Konzentriert', 'Müde', 'Gehetzt', 'Durchbruch'],
+    cadence: ['Locker', 'Konzentriert', 'Müde', 'Hügel', 'Laufband'],
+  },
+  addTag: 'Hinzufügen',
+  newTag: 'Neues Stichwort',
+  tagError: 'Ein Stichwort hat höchstens {{maxLength}} Zeichen.',
+  save: 'Speichern',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Was du hier eingegeben hast, wird nicht gespeichert.',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
+};

@@ -1,7 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/ui/Screen';
+import { MissingSession } from '@/features/sessions/MissingSession';
+import { useHistory } from '@/hooks/useHistory';
+import type { RootScreenProps } from '@/navigation/routes';
+import { selectReflection, selectSession } from '@/stores/historyStore';
 
-export function ReflectionScreen(): ReactElement {
-  return <Screen testID="reflection-screen">{null}</Screen>;
+import { ReflectionForm } from './components/ReflectionForm';
+
+export function ReflectionScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Reflection'>): ReactElement {
+  const { sessionId } = route.params;
+  const session = useHistory(state => selectSession(state, sessionId));
+  const reflection = useHistory(state => selectReflection(state, sessionId));
+  if (!session) return <MissingSession />;
+  return (
+    <ReflectionForm
+      session={session}
+      reflection={reflection}
+      onClose={() => navigation.goBack()}
+    />
+  );
 }

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+/** Replaces a screen whose session was deleted. */
+export function MissingSession(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      testID="missing-session-screen"
+      footer={
+        <Button
+          label={t('ui.back')}
+          variant="inverse"
+          onPress={() => navigation.goBack()}
+        />
+      }
+    >
+      <View className="grow justify-center">
+        <EmptyState
+          icon={SearchX}
+          title={t('session.missing.title')}
+          message={t('session.missing.message')}
+        />
+      </View>
+    </Screen>
+  );
+}
