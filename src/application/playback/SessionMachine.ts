@@ -79,7 +79,9 @@ export class SessionMachine {
 
     const { sessionRecorder, noticeStore } = this.dependencies;
     sessionRecorder.saveSession(session.buildRecord('interrupted'));
-    if (!wasPlaying || cause === 'appClosed') return;
+    // Removal from recents ends Android's foreground service, and only a new notification restarts it.
+    if (cause === 'appClosed') return this.notifier.hidePlayback();
+    if (!wasPlaying) return;
     this.notifier.announceInterruption(cause);
     if (cause === 'outputFailure') {
       noticeStore.getState().publishNotice({ type: 'audioFailed' });

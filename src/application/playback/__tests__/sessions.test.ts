@@ -1,4 +1,5 @@
-import { flushPromises, launchPlayback } from '@test/launchPlayback';
+import { flushPromises } from '@test/flushPromises';
+import { launchPlayback } from '@test/launchPlayback';
 import {
   buildConfig,
   buildPlan,
@@ -139,6 +140,12 @@ describe('interruption', () => {
     app.advanceSec(60);
     app.stop();
     expect(app.getSessions()).toEqual([interrupted]);
+  });
+
+  it('hides the media notification when the root unmounts', () => {
+    const app = playFor(10);
+    app.handleRootUnmount();
+    expect(app.playbackNotification.content).toBeNull();
   });
 
   it('can resume after React mounts again', () => {
