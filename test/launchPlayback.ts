@@ -108,8 +108,3 @@ export function launchPlaybackOnOutput(output: RecordingAudioOutput) {
     clickEngine: createClickEngine(output),
   });
 }
-
-/** Lets the engine's start and the permission request settle. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}

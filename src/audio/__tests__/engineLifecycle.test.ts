@@ -1,8 +1,9 @@
+import { flushPromises } from '@test/flushPromises';
+
 import { START_DELAY_SEC } from '../audioTiming';
 import {
   createEngine,
   findOnsetFrames,
-  flushPromises,
   getClickLayers,
   startEngine,
 } from './engineSetup';

@@ -8,8 +8,6 @@ export const getClickLayers = (clicksPerMinute: number): TrainLayer[] => [
   { intervalSec: 60 / clicksPerMinute, soundId: 'click', layer: 'a' },
 ];
 
-export const flushPromises = () => new Promise(setImmediate);
-
 export function createEngine({
   layers = getClickLayers(173),
   sampleRateHz = 48_000,

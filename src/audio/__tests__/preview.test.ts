@@ -1,11 +1,8 @@
+import { flushPromises } from '@test/flushPromises';
+
 import { synthesizeSound } from '@/domain/sound/synthesizeSound';
 
-import {
-  createEngine,
-  findOnsetFrames,
-  flushPromises,
-  startEngine,
-} from './engineSetup';
+import { createEngine, findOnsetFrames, startEngine } from './engineSetup';
 
 afterEach(() => jest.restoreAllMocks());
 

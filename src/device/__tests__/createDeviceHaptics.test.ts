@@ -1,8 +1,7 @@
+import { flushPromises } from '@test/flushPromises';
 import { impactAsync, selectionAsync } from 'expo-haptics';
 
 import { createDeviceHaptics } from '../createDeviceHaptics';
-
-import { flushPromises } from './flushPromises';
 
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Medium: 'medium', Heavy: 'heavy' },

@@ -1,6 +1,6 @@
-import { createDeviceKeepAwake } from '../createDeviceKeepAwake';
+import { flushPromises } from '@test/flushPromises';
 
-import { flushPromises } from './flushPromises';
+import { createDeviceKeepAwake } from '../createDeviceKeepAwake';
 
 // expo-keep-awake on Android: the tags outlive the activity, and the flag belongs to its window.
 const mockTags = new Set<string>();

@@ -1,3 +1,4 @@
+import { flushPromises } from '@test/flushPromises';
 import { InMemoryStorage } from '@test/InMemoryStorage';
 import {
   createNotificationsState,
@@ -5,8 +6,6 @@ import {
 } from '@test/libraries/fakeExpoNotifications';
 
 import { createDeviceLocalNotifications } from '../createDeviceLocalNotifications';
-
-import { flushPromises } from './flushPromises';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-notifications', () =>

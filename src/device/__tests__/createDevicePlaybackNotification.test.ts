@@ -1,8 +1,7 @@
+import { flushPromises } from '@test/flushPromises';
 import { createFakePlaybackNotificationManager } from '@test/libraries/fakePlaybackNotificationManager';
 
 import { createDevicePlaybackNotification } from '../createDevicePlaybackNotification';
-
-import { flushPromises } from './flushPromises';
 
 let mockPlatform: 'android' | 'ios';
 let mockLibrary: ReturnType<typeof createFakePlaybackNotificationManager>;

@@ -1,4 +1,5 @@
-import { flushPromises, launchPlayback } from '@test/launchPlayback';
+import { flushPromises } from '@test/flushPromises';
+import { launchPlayback } from '@test/launchPlayback';
 import {
   buildConfig,
   ONE_MINUTE_PLAN,

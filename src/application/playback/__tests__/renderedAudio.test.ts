@@ -1,4 +1,5 @@
-import { flushPromises, launchPlaybackOnOutput } from '@test/launchPlayback';
+import { flushPromises } from '@test/flushPromises';
+import { launchPlaybackOnOutput } from '@test/launchPlayback';
 import { OnsetDetector } from '@test/OnsetDetector';
 import { buildConfig, ONE_MINUTE_PLAN } from '@test/playbackFixtures';
 import { RecordingAudioOutput } from '@test/RecordingAudioOutput';
