@@ -9,7 +9,7 @@
 .preview-phone {
   flex-direction: column;
   overflow: hidden;
-  background: var(--background);
+  background: var(--palette-background);
   /* A phone selects no text during a drag and draws no focus ring on an input. */
   user-select: none;
 }
@@ -27,7 +27,7 @@
     align-items: center;
     justify-content: center;
     gap: 48px;
-    background: var(--track);
+    background: var(--palette-track);
   }
 
   .preview-phone {
@@ -44,7 +44,7 @@
     flex-direction: column;
     gap: 8px;
     width: 220px;
-    color: var(--foreground);
+    color: var(--palette-foreground);
     font: 14px Manrope_600SemiBold;
   }
 
@@ -54,7 +54,7 @@
 
   .preview-panel :is(h2, p) {
     margin-top: 12px;
-    color: var(--muted);
+    color: var(--palette-muted);
     font-size: 12.5px;
   }
 
@@ -63,7 +63,7 @@
     gap: 8px;
     padding: 10px 16px;
     border-radius: 20px;
-    background: var(--surface);
+    background: var(--palette-surface);
     cursor: pointer;
   }
 }
