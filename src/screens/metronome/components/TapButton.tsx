@@ -1,0 +1,62 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+
+import { useIsRampActive } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useTapTempo } from '@/screens/metronome/hooks/useTapTempo';
+import { Icon } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
+import { Text } from '@/ui/Text';
+
+/** Counts a tap when the finger lands, which follows the beat more closely than its release. */
+export function TapButton(): ReactElement {
+  const { t } = useTranslation();
+  const { tapCount, registerTap } = useTapTempo();
+  const isDisabled = useIsRampActive();
+  const hasPressedIn = useRef(false);
+
+  return (
+    <Pressable
+      aria-label={t('metronome.tap.label')}
+      accessibilityHint={t('metronome.tap.hint')}
+      disabled={isDisabled}
+      onPressIn={() => {
+        hasPressedIn.current = true;
+        registerTap();
+      }}
+      onPress={() => {
+        // A screen reader activates the button without a press-in event.
+        if (!hasPressedIn.current) registerTap();
+        hasPressedIn.current = false;
+      }}
+      testID="metronome-tap-button"
+      className={twJoin(
+        'min-h-14 flex-row items-center justify-center gap-2 rounded-full bg-surface px-5 shadow-card',
+        isDisabled && 'opacity-40',
+      )}
+    >
+      <View
+        className={twJoin(
+          'size-6 items-center justify-center rounded-full',
+          tapCount > 0 && 'bg-accent',
+        )}
+      >
+        {tapCount > 0 ? (
+          <Text
+            variant="fixed"
+            color="accent-foreground"
+            isTabular
+            testID="metronome-tap-count-value"
+          >
+            {tapCount}
+          </Text>
+        ) : (
+          <Icon icon={Pointer} />
+        )}
+      </View>
+      <Text variant="action">{t('metronome.tap.button')}</Text>
+    </Pressable>
+  );
+}

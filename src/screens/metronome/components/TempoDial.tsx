@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { RateDial } from '@/components/RateDial';
+import { getTempoField } from '@/domain/metronome/configEditing';
+import { METRONOME_RANGES } from '@/domain/metronome/metronomeConfig';
+import { isTempoRampMode } from '@/domain/metronome/tempoRamp';
+import { validateMetronomeConfig } from '@/domain/metronome/validateMetronomeConfig';
+import { useApplication } from '@/hooks/useApplication';
+import { useDialCaption } from '@/screens/metronome/hooks/useDialCaption';
+import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import {
+  useIsRampActive,
+  useMetronomePlayback,
+} from '@/screens/metronome/hooks/useMetronomePlayback';
+
+import { Countdown } from './Countdown';
+
+/** A window this tall has room for both the large dial and a mode's panel. */
+const TALL_WINDOW_HEIGHT = 1000;
+
+export function TempoDial(): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { updateCurrent } = useApplication().metronomeConfigs;
+  const config = useMetronomeConfig(current => current);
+  const isRampActive = useIsRampActive();
+  const playingBpm = useMetronomePlayback(({ position }) => position.rate);
+  const isCountingDown = useMetronomePlayback(
+    ({ position }) =>
+      position.segmentType === 'countIn' || position.segmentType === 'fermata',
+  );
+  const tempoField = getTempoField(config.mode);
+  const bpm = isRampActive ? playingBpm : config[tempoField];
+  const caption = useDialCaption(config, bpm);
+  const isValidRamp =
+    isTempoRampMode(config.mode) &&
+    validateMetronomeConfig(config).length === 0;
+  const unit = t('common.rateUnits.metronome');
+
+  return (
+    <RateDial
+      label={unit}
+      unit={unit}
+      caption={caption}
+      value={bpm}
+      targetValue={isValidRamp ? config.rampEndBpm : undefined}
+      range={METRONOME_RANGES.bpm}
+      onChange={value => updateCurrent({ [tempoField]: value })}
+      isCompact={config.mode !== 'regular' && height < TALL_WINDOW_HEIGHT}
+      isReadOnly={isRampActive}
+      overlay={isCountingDown ? <Countdown /> : undefined}
+      testID="metronome-bpm"
+    />
+  );
+}
