@@ -23,6 +23,7 @@ export async function renderApp(
 
   return {
     ...services,
+    services,
     application: getApplication(services),
     /** Called once for each React commit. */
     onRender,

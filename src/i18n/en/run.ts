@@ -1,1 +1,52 @@
-export const run = {} as const;
+export const run = {
+  set: 'Set {{setNumber}}/{{setCount}}',
+  banner: {
+    countdown: 'Get ready',
+    rest: 'REST',
+    restCue: '{{rate}} SPM cue',
+    nextRest: 'Next: {{duration}} rest',
+    nextSet: 'Next: {{duration}} at {{rate}} SPM',
+    lastSet: 'Last set',
+    openEnded: 'No time limit',
+    endsWithChime: 'A chime marks the finish',
+  },
+  nextRate: 'Next: {{rate}} SPM',
+  paused: {
+    user: 'Paused',
+    focusLoss: 'Paused by a call or another app',
+    headphonesDisconnected: 'Paused: headphones disconnected',
+    outputFailure: 'Paused: the sound could not play',
+    appClosed: 'Paused when the app was closed',
+    hint: 'Resume to carry on where you left off.',
+  },
+  ring: {
+    stepsPerMinute: 'Steps per minute',
+    startsIn: 'Starts in',
+    restEndsIn: 'Rest ends in',
+    leftInSet: '{{duration}} left in set',
+    changesIn: 'Changes in {{duration}}',
+  },
+  stats: { elapsed: 'Elapsed', remaining: 'Remaining', steps: 'Est. steps' },
+  controls: {
+    stop: 'Stop',
+    pause: 'Pause',
+    resume: 'Resume',
+    skipSet: 'Skip set',
+    skipRest: 'Skip rest',
+  },
+  lock: {
+    lock: 'Lock',
+    locked: 'Locked',
+    holdToUnlock: 'Hold to unlock',
+    unlock: 'Unlock',
+  },
+  stopDialog: {
+    title: 'Stop this run?',
+    message: 'What you have run so far goes into your history.',
+    tooShortMessage: 'A run under {{seconds}} seconds is not saved.',
+    confirm: 'Stop run',
+    cancel: 'Keep going',
+  },
+  tooShortTitle: 'Run not saved',
+  tooShortMessage: 'It was shorter than {{seconds}} seconds.',
+} as const;

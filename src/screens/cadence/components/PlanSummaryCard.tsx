@@ -1,0 +1,67 @@
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PlanProfileChart } from '@/components/PlanProfileChart';
+import { summarizePlan } from '@/domain/cadence/planSummary';
+import { useLocale } from '@/hooks/useLocale';
+import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
+import { Card } from '@/ui/Card';
+import { RowContent } from '@/ui/RowContent';
+import { Stat } from '@/ui/Stat';
+
+const OPEN_ENDED_ESTIMATE_MIN = 10;
+/** Only Custom Interval and Cadence Ramp have different cadences to tell apart by height. */
+const CHART_HEIGHTS = {
+  regular: 0,
+  timed: 14,
+  fixedInterval: 28,
+  customInterval: 56,
+  ramp: 56,
+};
+
+export function PlanSummaryCard(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useLocale();
+  const { plan } = useCurrentPlan();
+  const { totalSec, stepCount, profile } = summarizePlan(plan);
+
+  if (totalSec === null || stepCount === null) {
+    return (
+      <Card className="py-1">
+        <RowContent
+          icon={InfinityIcon}
+          label={t('cadence.regular.title')}
+          description={t('cadence.regular.message', {
+            steps: formatNumber(plan.targetSpm * OPEN_ENDED_ESTIMATE_MIN),
+            minutes: OPEN_ENDED_ESTIMATE_MIN,
+          })}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card className="gap-2 pt-3 pb-4">
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <Stat
+          label={t('cadence.summary.totalTime')}
+          value={formatDuration(totalSec)}
+          testID="cadence-total-value"
+        />
+        <Stat
+          label={t('cadence.summary.steps')}
+          value={formatNumber(stepCount)}
+          className="items-end"
+          testID="cadence-steps-value"
+        />
+      </View>
+      <PlanProfileChart
+        profile={profile}
+        height={CHART_HEIGHTS[plan.mode]}
+        testID="cadence-profile-chart"
+      />
+    </Card>
+  );
+}
