@@ -18,6 +18,7 @@ const LAYOUTS = {
     size: 250,
     height: 246,
     numberVariant: 'tempo',
+    captionVariant: 'fixed',
     numberClass: 'h-22 w-40',
     buttonsClass: 'justify-center gap-2.5',
   },
@@ -25,6 +26,7 @@ const LAYOUTS = {
     size: 200,
     height: 180,
     numberVariant: 'display',
+    captionVariant: 'fixedSmall',
     numberClass: 'h-15 w-28',
     buttonsClass: 'justify-between',
   },
@@ -139,7 +141,7 @@ export function RateDial({
           testID={`${testID}-input`}
         />
         <Text
-          variant="fixed"
+          variant={layout.captionVariant}
           color="accent-text"
           isTabular
           testID={`${testID}-caption`}

@@ -71,6 +71,11 @@ export const TEXT_VARIANTS = {
     weight: 'bold',
     maxScale: 1,
   },
+  fixedSmall: {
+    className: 'text-caption leading-[1.4]',
+    weight: 'bold',
+    maxScale: 1,
+  },
   caption: {
     className: 'text-caption leading-[1.4]',
     weight: 'semibold',
