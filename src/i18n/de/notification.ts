@@ -19,6 +19,6 @@ export const notification: Translation<'notification'> = {
     body: 'Öffne Corrente, um deine Zusammenfassung zu sehen.',
   },
   deniedHint:
-    'Mitteilungen sind aus. Corrente kann dir deshalb nicht sagen, wenn es im Hintergrund anhält oder fertig ist. Erlaube sie in den Systemeinstellungen.',
+    'Erlaube Mitteilungen in den Systemeinstellungen, damit du erfährst, wenn Corrente im Hintergrund anhält oder fertig ist.',
   dismissHint: 'Hinweis schließen',
 };

@@ -17,6 +17,6 @@ export const notification = {
     body: 'Open Corrente to see your summary.',
   },
   deniedHint:
-    'Notifications are off, so Corrente can’t tell you when it pauses or finishes in the background. Allow them in your phone’s settings.',
+    'Allow notifications in your phone’s settings to be told when Corrente pauses or finishes in the background.',
   dismissHint: 'Dismiss hint',
 } as const;
