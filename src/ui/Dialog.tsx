@@ -40,7 +40,11 @@ export function Dialog({
     <HeroDialog isOpen onOpenChange={onClose} className="absolute">
       <HeroDialog.Portal disableFullWindowOverlay className="p-0!">
         <ScopedTheme theme={theme}>
-          <HeroDialog.Overlay aria-hidden tabIndex={-1} />
+          <HeroDialog.Overlay
+            aria-hidden
+            tabIndex={-1}
+            className="bg-backdrop!"
+          />
           <KeyboardAvoidingView
             behavior="padding"
             className="flex-1"

@@ -3,19 +3,16 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { listCadencePhases } from '@/domain/cadence/cadencePhases';
 import { useSettings } from '@/hooks/useSettings';
 import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
-import { Button } from '@/ui/Button';
+import { OptionChipRow } from '@/ui/OptionChipRow';
 
 type OptionChipsProps = { onPress: () => void };
 
 /** One chip for each option that affects the current plan. */
-export function OptionChips({
-  onPress,
-}: OptionChipsProps): ReactElement | null {
+export function OptionChips({ onPress }: OptionChipsProps): ReactElement {
   const { t } = useTranslation();
   const { plan } = useCurrentPlan();
   const isMixing = useSettings(settings => settings.mixWithOtherAudio);
@@ -24,19 +21,19 @@ export function OptionChips({
   );
   const chips = [
     {
-      name: 'mix',
+      testID: 'cadence-mix-chip',
       isActive: isMixing,
       icon: Headphones,
       label: t('cadence.options.mixChip'),
     },
     {
-      name: 'rest-ticks',
+      testID: 'cadence-rest-ticks-chip',
       isActive: plan.hasRestEndTicks && hasRest,
       icon: BellRing,
       label: t('cadence.options.restEndTicksChip'),
     },
     {
-      name: 'countdown',
+      testID: 'cadence-countdown-chip',
       isActive: plan.startCountdownSec > 0,
       icon: Timer,
       label: t('cadence.options.countdownChip', {
@@ -44,22 +41,5 @@ export function OptionChips({
       }),
     },
   ].filter(({ isActive }) => isActive);
-  if (chips.length === 0) return null;
-
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {chips.map(({ name, icon, label }) => (
-        <Button
-          key={name}
-          label={label}
-          icon={icon}
-          size="small"
-          variant="accentSoft"
-          className="max-w-full"
-          onPress={onPress}
-          testID={`cadence-${name}-chip`}
-        />
-      ))}
-    </View>
-  );
+  return <OptionChipRow chips={chips} onPress={onPress} />;
 }
