@@ -16,6 +16,7 @@
 
 .preview-phone :is(input, textarea) {
   outline: none;
+  resize: none;
 }
 
 .preview-panel {

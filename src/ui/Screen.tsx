@@ -43,6 +43,8 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
+            // Focusable, so that a keyboard can scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             contentContainerClassName={`${SCROLL_CONTENT_CLASS} grow gap-2.5`}
