@@ -10,6 +10,8 @@ type StatProps = {
   unit?: string;
   /** For use on an inverse Card. */
   isInverse?: boolean;
+  /** A smaller value, for several in a narrow row. */
+  isCompact?: boolean;
   className?: string;
   /** The test id of the value. */
   testID?: string;
@@ -20,6 +22,7 @@ export function Stat({
   value,
   unit,
   isInverse = false,
+  isCompact = false,
   className,
   testID,
 }: StatProps): ReactElement {
@@ -31,7 +34,7 @@ export function Stat({
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text
-          variant="stat"
+          variant={isCompact ? 'heading' : 'stat'}
           color={isInverse ? 'inverse-foreground' : 'foreground'}
           isTabular
           testID={testID}

@@ -12,7 +12,7 @@ import { useSessionSavedToast } from './useSessionSavedToast';
 /** Shows each notice as a toast. A notice from the background waits until the app returns. */
 export function NoticeToasts(): null {
   const { t } = useTranslation();
-  const { noticeStore, isReadOnly } = useApplication();
+  const { noticeStore, playbackStore, isReadOnly } = useApplication();
   const { showToast } = useToast();
   const showSessionSaved = useSessionSavedToast();
   const showSaveFailed = useSaveFailedToast();
@@ -50,6 +50,8 @@ export function NoticeToasts(): null {
           message: t('session.notices.recoveredMessage'),
         });
       case 'audioFailed':
+        // Run reports it in its banner, which the toast would cover.
+        if (playbackStore.getState().tool === 'cadence') return;
         return showToast({
           id: 'audio-failed',
           isError: true,

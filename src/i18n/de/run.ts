@@ -20,6 +20,7 @@ export const run: Translation<'run'> = {
     outputFailure: 'Angehalten: Der Ton ist ausgefallen',
     appClosed: 'Beim Schließen der App angehalten',
     hint: 'Mach dort weiter, wo du aufgehört hast.',
+    outputFailureHint: 'Prüfe Lautsprecher oder Kopfhörer.',
   },
   ring: {
     stepsPerMinute: 'Schritte/Min.',
@@ -38,7 +39,6 @@ export const run: Translation<'run'> = {
   },
   lock: {
     lock: 'Sperren',
-    locked: 'Gesperrt',
     holdToUnlock: 'Zum Entsperren halten',
     unlock: 'Entsperren',
   },

@@ -18,6 +18,7 @@ export const run = {
     outputFailure: 'Paused: the sound could not play',
     appClosed: 'Paused when the app was closed',
     hint: 'Resume to carry on where you left off.',
+    outputFailureHint: 'Check your speaker or headphones.',
   },
   ring: {
     stepsPerMinute: 'Steps per minute',
@@ -36,7 +37,6 @@ export const run = {
   },
   lock: {
     lock: 'Lock',
-    locked: 'Locked',
     holdToUnlock: 'Hold to unlock',
     unlock: 'Unlock',
   },

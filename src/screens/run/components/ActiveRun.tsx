@@ -51,10 +51,10 @@ export function ActiveRun({ plan }: ActiveRunProps): ReactElement {
         </View>
       }
     >
+      <NotificationHint />
       <PhaseBanner />
       <RunGauge plan={plan} isLocked={isLocked} />
       <RunStats plan={plan} />
-      <NotificationHint />
       {isStopDialogOpen && (
         <StopDialog onClose={() => setIsStopDialogOpen(false)} />
       )}

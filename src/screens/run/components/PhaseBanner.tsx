@@ -58,7 +58,11 @@ function describeBanner(
     return {
       tone: 'interrupted',
       title: t(`run.paused.${pauseCause}`),
-      detail: t('run.paused.hint'),
+      detail: t(
+        pauseCause === 'outputFailure'
+          ? 'run.paused.outputFailureHint'
+          : 'run.paused.hint',
+      ),
     };
   const { segmentType, rate } = position;
   if (segmentType === 'countIn')

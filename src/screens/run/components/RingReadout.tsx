@@ -96,7 +96,7 @@ export function RingReadout({ ringSize }: RingReadoutProps): ReactElement {
       <Animated.View key={animationKey} entering={VALUE_ENTERING}>
         <Text
           variant={getValueVariant(ringSize, value)}
-          isTabular
+          isTabular={valueType === 'rest'}
           className="px-1"
           testID={`run-${valueType}-value`}
         >

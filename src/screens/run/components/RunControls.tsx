@@ -23,11 +23,13 @@ export function RunControls({ onRequestStop }: RunControlsProps): ReactElement {
   const hasSets = usePlayback(state => state.position.setCount !== null);
   const isLastPhase = usePlayback(state => state.position.isLastPhase);
   const isRest = segmentType === 'rest';
+  const mainSize = isShort ? 'large' : 'extraLarge';
   return (
     <View className="w-full max-w-90 flex-row justify-center self-center">
       <RunControl
         label={t('run.controls.stop')}
         icon={Square}
+        size={hasSets ? 'large' : mainSize}
         onPress={onRequestStop}
         testID="run-stop-button"
       />
@@ -35,7 +37,7 @@ export function RunControls({ onRequestStop }: RunControlsProps): ReactElement {
         label={t(isPaused ? 'run.controls.resume' : 'run.controls.pause')}
         icon={isPaused ? Play : Pause}
         variant={isRest ? 'secondary' : 'accent'}
-        size={isShort ? 'large' : 'extraLarge'}
+        size={mainSize}
         onPress={isPaused ? playback.resume : playback.pause}
         testID={isPaused ? 'run-resume-button' : 'run-pause-button'}
       />

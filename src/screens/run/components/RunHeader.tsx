@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +25,7 @@ export function RunHeader({
   const modeName = t(`common.modes.cadence.${plan.mode}`);
   const hasSets = setNumber !== null && setCount !== null;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="min-h-14 flex-row items-center gap-3">
       <View className="flex-1">
         <Text variant="caption" color="muted" numberOfLines={1}>
           {plan.name ?? (hasSets ? modeName : t('common.tools.cadence'))}
@@ -35,16 +34,17 @@ export function RunHeader({
           {hasSets ? t('run.set', { setNumber, setCount }) : modeName}
         </Text>
       </View>
-      <Button
-        label={t(isLocked ? 'run.lock.locked' : 'run.lock.lock')}
-        icon={isLocked ? Lock : LockOpen}
-        size="small"
-        variant="surface"
-        disabled={isLocked}
-        className="h-14 min-w-24"
-        onPress={onLock}
-        testID="run-lock-button"
-      />
+      {!isLocked && (
+        <Button
+          label={t('run.lock.lock')}
+          icon={Lock}
+          size="small"
+          variant="surface"
+          className="h-14 min-w-24"
+          onPress={onLock}
+          testID="run-lock-button"
+        />
+      )}
     </View>
   );
 }

@@ -10,12 +10,14 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useIsShortWindow } from '@/screens/run/useIsShortWindow';
 import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 type RunStatsProps = { plan: CadencePlan };
 
 export function RunStats({ plan }: RunStatsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useLocale();
+  const isNarrow = useIsNarrowWindow();
   const isShort = useIsShortWindow();
   const elapsedSec = usePlayback(state => state.position.elapsedSec);
   const remainingSec = usePlayback(state => state.position.remainingSec);
@@ -28,29 +30,30 @@ export function RunStats({ plan }: RunStatsProps): ReactElement {
     <Card className={isShort ? 'gap-1 pt-2.5 pb-3.5' : 'gap-3 py-4'}>
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Stat
+          isCompact={isNarrow}
           label={t('run.stats.elapsed')}
           value={formatDuration(elapsedSec)}
           testID="run-elapsed-value"
         />
         {remainingSec !== null && (
           <Stat
+            isCompact={isNarrow}
             label={t('run.stats.remaining')}
             value={formatDuration(remainingSec)}
-            className="items-center"
             testID="run-remaining-value"
           />
         )}
         <Stat
+          isCompact={isNarrow}
           label={t('run.stats.steps')}
           value={formatNumber(stepCount)}
-          className="items-end"
           testID="run-steps-value"
         />
       </View>
       <PlanProfileChart
         profile={profile}
         progressSec={profileOffsetSec}
-        height={isShort || profile.length === 1 ? 16 : 34}
+        height={isShort ? 18 : 34}
         testID="run-profile-chart"
       />
     </Card>
