@@ -7,30 +7,11 @@ import { clampToRange, type IntegerRange } from '@/domain/integerRange';
 import { useServices } from '@/services/ServicesContext';
 import { DialFace } from '@/ui/dial/DialFace';
 import { useDialGesture } from '@/ui/dial/useDialGesture';
+import { useDialLayout } from '@/ui/dial/useDialLayout';
 import { getAdjustableProps } from '@/ui/getAdjustableProps';
 import { NumberInput } from '@/ui/NumberInput';
 import { StepButton } from '@/ui/StepButton';
 import { Text } from '@/ui/Text';
-import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
-
-const LAYOUTS = {
-  large: {
-    size: 250,
-    height: 246,
-    numberVariant: 'tempo',
-    captionVariant: 'fixed',
-    numberClass: 'h-22 w-40',
-    buttonsClass: 'justify-center gap-2.5',
-  },
-  compact: {
-    size: 200,
-    height: 180,
-    numberVariant: 'display',
-    captionVariant: 'fixedSmall',
-    numberClass: 'h-15 w-28',
-    buttonsClass: 'justify-between',
-  },
-} as const;
 
 type RateDialProps = {
   /** Shown above the number, such as "BPM". */
@@ -67,9 +48,7 @@ export function RateDial({
   testID,
 }: RateDialProps): ReactElement {
   const { haptics } = useServices();
-  // In a narrow window the compact layout's buttons would overlap the ring.
-  const isNarrow = useIsNarrowWindow();
-  const layout = LAYOUTS[isCompact && !isNarrow ? 'compact' : 'large'];
+  const layout = useDialLayout(isCompact);
 
   const changeValue = (nextValue: number): void => {
     if (isReadOnly) return;
@@ -89,12 +68,12 @@ export function RateDial({
     valueLabel: label,
     onStep,
     testID,
-    size: 'medium',
+    size: layout.buttonSize,
   } as const;
 
   return (
     <View
-      className="w-full max-w-90 items-center self-center"
+      className="w-full max-w-100 items-center self-center"
       style={{ height: layout.height }}
     >
       <GestureDetector gesture={gesture}>
@@ -127,7 +106,7 @@ export function RateDial({
         )}
         style={{ height: layout.size }}
       >
-        <Text variant="micro" color="muted" aria-hidden>
+        <Text variant={layout.labelVariant} color="muted" aria-hidden>
           {label}
         </Text>
         <NumberInput

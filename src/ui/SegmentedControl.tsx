@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { Pressable } from './Pressable';
@@ -30,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const denseVariant = useIsNarrowWindow() ? 'tiny' : 'dense';
+  const densePadding = useWindowDimensions().fontScale > 1.2 ? 'px-3' : 'px-1';
   return (
     <View
       role="radiogroup"
@@ -56,7 +57,9 @@ export function SegmentedControl<Value extends string | number>({
               onPress={() => !isSelected && onChange(option.value)}
               className={twJoin(
                 'min-w-11 grow items-center justify-center',
-                isDense ? 'min-h-12 px-1 py-1.5' : 'min-h-11 px-3 py-1.5',
+                isDense
+                  ? ['min-h-12 py-1.5', densePadding]
+                  : 'min-h-11 px-3 py-1.5',
               )}
             >
               {isSelected && (

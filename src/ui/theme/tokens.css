@@ -42,6 +42,7 @@
   --text-label: 14px;
   --text-button: 14px;
   --text-fixed: 14px;
+  --text-fixed-small: 12.5px;
   --text-caption: 12.5px;
   --text-dense: 12px;
   --text-micro: 11.5px;

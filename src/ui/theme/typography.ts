@@ -71,8 +71,8 @@ export const TEXT_VARIANTS = {
     weight: 'bold',
     maxScale: 1,
   },
-  fixedSmall: {
-    className: 'text-caption leading-[1.4]',
+  'fixed-small': {
+    className: 'text-fixed-small leading-[1.4]',
     weight: 'bold',
     maxScale: 1,
   },
