@@ -67,7 +67,7 @@ export function MetronomeScreen(): ReactElement {
       <OptionChips onPress={openOptions} />
       <Card className="grow pt-3.5">
         {mode === 'poly' ? <PolyLanes /> : <BeatRow />}
-        <View className="grow justify-center py-2.5">
+        <View className="grow justify-center py-2">
           <TempoDial />
         </View>
         <Separator />

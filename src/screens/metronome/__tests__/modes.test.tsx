@@ -59,6 +59,12 @@ describe('a ramp from 100 to 140 BPM by 5 every 4 measures', () => {
     ).toHaveTextContent('1:06');
   });
 
+  it('names the field to fix on the dial when the start passes the end', async () => {
+    await renderRamp();
+    typeNumber(BPM_INPUT, '150');
+    expect(screen.getByTestId(CAPTION)).toHaveTextContent('Fix end BPM');
+  });
+
   it('shows the current and the next tempo while it plays', async () => {
     await playIntoSecondStep();
     expect(screen.getByTestId(BPM_INPUT)).toHaveDisplayValue('105');

@@ -13,7 +13,7 @@ type OptionChipsProps = { onPress: () => void };
 export function OptionChips({ onPress }: OptionChipsProps): ReactElement {
   const { t } = useTranslation();
   const options = useMetronomeConfig(useShallow(listActiveOptions));
-  const measureLimit = useMetronomeConfig(config => config.measureLimit);
+  const measureLimit = useMetronomeConfig(config => config.measureLimit ?? 0);
   const audibleMeasureCount = useMetronomeConfig(
     config => config.audibleMeasureCount,
   );

@@ -10,7 +10,6 @@ import { useIsRampActive } from '@/screens/metronome/hooks/useMetronomePlayback'
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';
 import { FieldGrid } from '@/ui/FieldGrid';
-import { Separator } from '@/ui/Separator';
 import { Stepper } from '@/ui/Stepper';
 
 import { RampControls } from './RampControls';
@@ -24,7 +23,7 @@ export function RampPanel(): ReactElement {
   const [error] = validateMetronomeConfig(config);
 
   return (
-    <Card className="gap-2.5 py-3">
+    <Card className="gap-2 py-3">
       {isRampActive ? (
         <RampControls />
       ) : (
@@ -32,7 +31,6 @@ export function RampPanel(): ReactElement {
           durationSec={error ? null : calculateRampDurationSec(config)}
         />
       )}
-      <Separator />
       <FieldGrid>
         <Stepper
           label={t('metronome.ramp.startBpm')}

@@ -22,7 +22,7 @@ export function RampSummary({ durationSec }: RampSummaryProps): ReactElement {
   const { continueRamp } = useApplication();
   const reachedBpm = usePlayback(state => state.rampReachedBpm);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 border-b border-control pb-2.5">
       <InlineValue
         label={t('metronome.ramp.duration')}
         value={

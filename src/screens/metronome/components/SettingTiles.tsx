@@ -31,7 +31,7 @@ export function SettingTiles(): ReactElement {
         )}
         value={String(beatCount)}
         onPress={() => setIsBeatsOpen(true)}
-        className="min-w-1/5 grow"
+        className="min-w-[20%] grow"
         testID="metronome-beats-button"
       />
       {!isPoly && (

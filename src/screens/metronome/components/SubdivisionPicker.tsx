@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import {
@@ -22,8 +22,12 @@ const NOTATIONS: Record<Subdivision, { noteCount: number; beamCount: number }> =
     sixteenth: { noteCount: 4, beamCount: 2 },
   };
 
+/** Gives two columns on a phone, and one at a large text size. */
+const MIN_OPTION_WIDTH = 136;
+
 export function SubdivisionPicker(): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { updateCurrent } = useApplication().metronomeConfigs;
   const selectedSubdivision = useMetronomeConfig(config => config.subdivision);
   return (
@@ -42,8 +46,9 @@ export function SubdivisionPicker(): ReactElement {
             aria-checked={isSelected}
             onPress={() => updateCurrent({ subdivision })}
             testID={`metronome-subdivision-${subdivision}`}
+            style={{ flexBasis: MIN_OPTION_WIDTH * Math.max(1, fontScale) }}
             className={twJoin(
-              'min-w-[47%] grow items-center rounded-tile px-2 pt-3 pb-4 shadow-card',
+              'shrink grow items-center rounded-tile px-2 pt-3 pb-4 shadow-card',
               isSelected ? 'bg-inverse' : 'bg-surface',
             )}
           >

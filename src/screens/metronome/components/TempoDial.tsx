@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { RateDial } from '@/components/RateDial';
 import { getTempoField } from '@/domain/metronome/configEditing';
@@ -17,12 +16,8 @@ import {
 
 import { Countdown } from './Countdown';
 
-/** A window this tall has room for both the large dial and a mode's panel. */
-const TALL_WINDOW_HEIGHT = 1000;
-
 export function TempoDial(): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { updateCurrent } = useApplication().metronomeConfigs;
   const config = useMetronomeConfig(current => current);
   const isRampActive = useIsRampActive();
@@ -48,7 +43,7 @@ export function TempoDial(): ReactElement {
       targetValue={isValidRamp ? config.rampEndBpm : undefined}
       range={METRONOME_RANGES.bpm}
       onChange={value => updateCurrent({ [tempoField]: value })}
-      isCompact={config.mode !== 'regular' && height < TALL_WINDOW_HEIGHT}
+      isCompact={config.mode !== 'regular'}
       isReadOnly={isRampActive}
       overlay={isCountingDown ? <Countdown /> : undefined}
       testID="metronome-bpm"

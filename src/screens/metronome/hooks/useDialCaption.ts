@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getTempoMarking } from '@/domain/metronome/getTempoMarking';
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
+import { validateMetronomeConfig } from '@/domain/metronome/validateMetronomeConfig';
 
 import { useMetronomePlayback } from './useMetronomePlayback';
 
 /** What the mode is doing, or else the tempo marking of `bpm`. */
-export function useDialCaption(
-  { mode, polyA, polyB }: MetronomeConfig,
-  bpm: number,
-): string {
+export function useDialCaption(config: MetronomeConfig, bpm: number): string {
   const { t } = useTranslation();
   const isRampHeld = useMetronomePlayback(session => session.isRampHeld);
   const nextBpm = useMetronomePlayback(({ position }) => position.nextRate);
@@ -20,6 +18,10 @@ export function useDialCaption(
     ({ position }) => position.repeatCount,
   );
 
+  const { mode, polyA, polyB } = config;
+  // On a small phone the field's own error is below the fold.
+  if (validateMetronomeConfig(config).length > 0)
+    return t('metronome.ramp.fixEnd');
   if (mode === 'poly') return t('metronome.poly.ratio', { polyA, polyB });
   if (nextBpm !== null) return t('metronome.ramp.next', { bpm: nextBpm });
   if (isRampHeld) return t('metronome.ramp.holding');
