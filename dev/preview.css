@@ -17,6 +17,7 @@
 .preview-phone :is(input, textarea) {
   outline: none;
   resize: none;
+  resize: none;
 }
 
 .preview-panel {

@@ -38,7 +38,10 @@ export function TabBar({
       {selectedRouteName !== 'Metronome' && (
         <PlaybackBar onOpen={() => navigation.navigate('Metronome')} />
       )}
-      <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="border-t border-control bg-surface"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <View
           role="tablist"
           className="w-full max-w-column flex-row self-center"
@@ -53,7 +56,7 @@ export function TabBar({
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(routeName)}
                 testID={`tab-${routeName.toLowerCase()}`}
-                className="h-13.5 flex-1 items-center justify-center gap-0.5 pt-1"
+                className="h-13 flex-1 items-center justify-center gap-0.5 pt-1"
               >
                 <Icon icon={icon} color={color} size={23} />
                 <Text
