@@ -49,7 +49,10 @@ function installAudioProbe(processorSource: string) {
   });
 }
 
-const readProbe = (page: Page) =>
+export const addAudioProbe = (page: Page) =>
+  page.addInitScript(installAudioProbe, ONSET_PROCESSOR_SOURCE);
+
+export const readProbe = (page: Page) =>
   page.evaluate<AudioProbe>('window.audioProbe');
 
 /** Opens the preview with the probe on its audio output, and starts the metronome. */
@@ -58,7 +61,7 @@ export async function startProbedMetronome(
   bpm: number,
   scenario?: string,
 ) {
-  await page.addInitScript(installAudioProbe, ONSET_PROCESSOR_SOURCE);
+  await addAudioProbe(page);
   await openPreview(page, { scenario });
   await expect
     .poll(async () => (await readProbe(page)).sampleRateHz)

@@ -14,6 +14,7 @@ export type Formatters = {
 
 const DATE_STYLES = {
   month: { month: 'short' },
+  weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },

@@ -6,6 +6,7 @@ import { useForegroundStore } from '@/hooks/useForegroundStore';
 import type { Notice } from '@/stores/noticeStore';
 import { useToast } from '@/ui/toast/toastContext';
 
+import { WRITE_FAILED_TOAST_ID } from './useHideWriteFailure';
 import { useSaveFailedToast } from './useSaveFailedToast';
 import { useSessionSavedToast } from './useSessionSavedToast';
 
@@ -38,7 +39,7 @@ export function NoticeToasts(): null {
       case 'writeFailed':
         if (isReadOnly()) return showReadOnly();
         return showToast({
-          id: 'write-failed',
+          id: WRITE_FAILED_TOAST_ID,
           isError: true,
           title: t('session.notices.writeFailed'),
           message: t('session.notices.storageMessage'),

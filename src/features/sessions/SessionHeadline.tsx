@@ -39,7 +39,9 @@ export function SessionHeadline({
   const { icon, className, color } = OUTCOME_STYLES[outcome];
   const { title } = describeSession(session, t, locale);
   const modeName = getModeName(session, t);
-  const startTime = locale.formatTime(new Date(session.startedAt));
+  const startTime = locale
+    .formatTime(new Date(session.startedAt))
+    .replace(' ', '\u00a0');
 
   return (
     <View className="items-center pb-2">

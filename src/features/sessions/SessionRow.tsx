@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { TOOL_ICONS } from '@/components/toolIcons';
 import type { Session } from '@/domain/history/session';
@@ -11,12 +12,11 @@ import { useLocale } from '@/hooks/useLocale';
 import { Icon } from '@/ui/Icon';
 import { IconBadge } from '@/ui/IconBadge';
 import { Text } from '@/ui/Text';
+import { useHasLargeText } from '@/ui/useHasLargeText';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { describeSession } from './describeSession';
 import { getMood } from './moods';
-
-/** From this text size on, the figures no longer fit beside the title. */
-const MIN_STACKED_FONT_SCALE = 1.3;
 
 const MARKS = {
   unsaved: { icon: CircleAlert, color: 'danger' },
@@ -46,7 +46,8 @@ export function SessionRow({
 }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
   const { title, details, count } = describeSession(session, t, locale);
   const markType = getMarkType(session, isUnsaved);
 
@@ -56,9 +57,14 @@ export function SessionRow({
         icon={TOOL_ICONS[session.tool]}
         variant={session.tool === 'cadence' ? 'secondarySoft' : 'accentSoft'}
       />
-      <View className={isStacked ? 'flex-1' : 'flex-1 flex-row gap-2'}>
-        <View className={isStacked ? undefined : 'flex-1'}>
-          <View className="flex-row items-center gap-1.5">
+      <View className="flex-1">
+        <View
+          className={twJoin(
+            'flex-row justify-between gap-x-3',
+            hasLargeText && 'flex-wrap',
+          )}
+        >
+          <View className="shrink flex-row items-center gap-1.5">
             <Text variant="row" numberOfLines={2} className="shrink">
               {title}
             </Text>
@@ -73,36 +79,37 @@ export function SessionRow({
               </View>
             )}
           </View>
-          <Text variant="caption" weight="medium" color="muted">
-            {`${locale.formatTime(new Date(session.startedAt))} · ${details}`}
-          </Text>
-          {markType && (
-            <View className="mt-0.5 flex-row items-center gap-1">
-              <Icon {...MARKS[markType]} size={13} />
-              <Text
-                variant="caption"
-                color={MARKS[markType].color}
-                className="shrink"
-              >
-                {t(`session.marks.${markType}`)}
-              </Text>
-            </View>
-          )}
-        </View>
-        <View
-          className={
-            isStacked
-              ? 'flex-row flex-wrap items-baseline gap-x-3'
-              : 'items-end'
-          }
-        >
           <Text variant="row" isTabular>
             {locale.formatDuration(session.activeSec)}
           </Text>
-          <Text variant="caption" weight="medium" color="muted">
-            {count}
-          </Text>
         </View>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text
+            variant="caption"
+            weight="medium"
+            color="muted"
+            className="shrink"
+          >
+            {`${locale.formatTime(new Date(session.startedAt))} · ${details}`}
+          </Text>
+          {!isNarrow && (
+            <Text variant="caption" weight="medium" color="muted">
+              {count}
+            </Text>
+          )}
+        </View>
+        {markType && (
+          <View className="mt-0.5 flex-row items-center gap-1">
+            <Icon {...MARKS[markType]} size={13} />
+            <Text
+              variant="caption"
+              color={MARKS[markType].color}
+              className="shrink"
+            >
+              {t(`session.marks.${markType}`)}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -113,8 +113,8 @@ export const history: Translation<'history'> = {
     },
     reflective: {
       name: 'Reflektiert',
-      goal: '10 Rückblicke',
-      progress: '{{progress}} von {{target}} Rückblicken',
+      goal: '10 Reflexionen',
+      progress: '{{progress}} von {{target}} Reflexionen',
     },
   },
 };

@@ -1,11 +1,11 @@
 import type { Translation } from '@/i18n/Translation';
 
 export const reflection: Translation<'reflection'> = {
-  title: 'Rückblick',
-  add: 'Rückblick schreiben',
-  edit: 'Rückblick bearbeiten',
-  delete: 'Rückblick löschen',
-  deleteTitle: 'Diesen Rückblick löschen?',
+  title: 'Reflexion',
+  add: 'Reflexion schreiben',
+  edit: 'Reflexion bearbeiten',
+  delete: 'Reflexion löschen',
+  deleteTitle: 'Diese Reflexion löschen?',
   deleteMessage: 'Die Einheit bleibt im Verlauf.',
   moodQuestion: 'Wie hat es sich angefühlt?',
   moods: {

@@ -31,7 +31,7 @@ export const session: Translation<'session'> = {
   marks: {
     interrupted: 'Unterbrochen',
     unsaved: 'Nicht gespeichert',
-    reflection: 'Rückblick: {{mood}}',
+    reflection: 'Reflexion: {{mood}}',
   },
   figures: {
     average: 'Schnitt',
@@ -53,6 +53,8 @@ export const session: Translation<'session'> = {
     newBest: 'Neuer Rekord',
     badgeEarned: 'Neues Abzeichen',
     streak: '{{count}}-Tage-Serie',
+    noStreak: 'Eine Minute am Tag startet eine Serie',
+    todayTotal: 'Heute {{duration}}',
     done: 'Fertig',
   },
   detail: {
@@ -70,7 +72,7 @@ export const session: Translation<'session'> = {
     delete: 'Einheit löschen',
     deleteTitle: 'Diese Einheit löschen?',
     deleteMessage:
-      'Ihr Rückblick wird mit gelöscht, Serien und Rekorde werden neu berechnet. Abzeichen bleiben.',
+      'Ihre Reflexion wird mit gelöscht, Serien und Rekorde werden neu berechnet. Abzeichen bleiben.',
     deleteConfirm: 'Löschen',
   },
   settings: {
@@ -96,7 +98,7 @@ export const session: Translation<'session'> = {
     phrase: 'Phrase',
     fermata: 'Fermate',
     repeats: 'Runden',
-    stopAfter: 'Stopp nach',
+    measureLimit: 'Stopp nach',
     swing: 'Swing',
     gapTrainer: 'Lückentraining',
     gapTrainerValue: '{{audibleCount}} hörbar, {{mutedCount}} stumm',
@@ -117,7 +119,7 @@ export const session: Translation<'session'> = {
   notices: {
     saved: 'Einheit gespeichert',
     newBest: 'Neuer Rekord: {{name}}',
-    badgeEarned: 'Neues Abzeichen: {{name}}',
+    badgeEarned: 'Abzeichen: {{name}}',
     saveFailed: 'Einheit nicht gespeichert',
     saveFailedAgain: 'Einheit wieder nicht gespeichert',
     saveFailedAgainMessage:

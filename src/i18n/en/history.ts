@@ -57,7 +57,7 @@ export const history = {
     beatsUnit: 'beats',
     longestSession: {
       name: 'Longest session',
-      emptyMessage: 'Your longest practice or run will stand here.',
+      emptyMessage: 'Your longest practice or run will show up here.',
     },
     highestCadence: {
       name: 'Highest cadence',

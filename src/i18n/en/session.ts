@@ -51,6 +51,8 @@ export const session = {
     newBest: 'New personal best',
     badgeEarned: 'Badge earned',
     streak: '{{count}}-day streak',
+    noStreak: 'A minute a day starts a streak',
+    todayTotal: '{{duration}} today',
     done: 'Done',
   },
   detail: {
@@ -94,7 +96,7 @@ export const session = {
     phrase: 'Phrase',
     fermata: 'Fermata',
     repeats: 'Repeats',
-    stopAfter: 'Stop after',
+    measureLimit: 'Stop after',
     swing: 'Swing',
     gapTrainer: 'Gap trainer',
     gapTrainerValue: 'Play {{audibleCount}}, mute {{mutedCount}}',
@@ -115,7 +117,7 @@ export const session = {
   notices: {
     saved: 'Session saved',
     newBest: 'New best: {{name}}',
-    badgeEarned: 'Badge earned: {{name}}',
+    badgeEarned: 'New badge: {{name}}',
     saveFailed: 'Couldn’t save your session',
     saveFailedAgain: 'Still couldn’t save your session',
     saveFailedAgainMessage:

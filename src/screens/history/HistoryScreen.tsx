@@ -6,6 +6,7 @@ import { useToday } from '@/features/sessions/useToday';
 import { Screen } from '@/ui/Screen';
 import { ScreenTitle } from '@/ui/ScreenTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { BadgesView } from './components/BadgesView';
@@ -20,6 +21,7 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const history = useFocusedHistory();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
   const [view, setView] = useState<(typeof VIEWS)[number]>('sessions');
   const [filter, setFilter] = useState<SessionFilter>('all');
@@ -40,7 +42,7 @@ export function HistoryScreen(): ReactElement {
             }))}
             value={view}
             onChange={setView}
-            isDense={isNarrow}
+            isDense={isNarrow || hasLargeText}
             testID="history-view"
           />
         </>

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import { getLayerBSoundId } from '@/domain/metronome/getLayerBSoundId';
-import {
-  METRONOME_RANGES,
-  type AccentLevel,
-  type MetronomeConfig,
+import type {
+  AccentLevel,
+  MetronomeConfig,
 } from '@/domain/metronome/metronomeConfig';
+import { listActiveOptions } from '@/domain/metronome/practiceOptions';
 import { isTempoRampMode } from '@/domain/metronome/tempoRamp';
 import type { SoundId } from '@/domain/sound/soundId';
 
@@ -86,7 +86,7 @@ function listLayerRows(config: MetronomeConfig, t: TFunction): SettingRow[] {
 }
 
 function listPatternRows(config: MetronomeConfig, t: TFunction): SettingRow[] {
-  const { accents, beatsPerMeasure, subdivision, swingPercent } = config;
+  const { accents, beatsPerMeasure, subdivision } = config;
   const listBeats = (level: AccentLevel): string =>
     accents
       .slice(0, beatsPerMeasure)
@@ -94,9 +94,6 @@ function listPatternRows(config: MetronomeConfig, t: TFunction): SettingRow[] {
       .join(', ');
   const accentedBeats = listBeats('accent');
   const mutedBeats = listBeats('mute');
-  const hasSwing =
-    swingPercent > METRONOME_RANGES.swingPercent.min &&
-    (subdivision === 'eighth' || subdivision === 'sixteenth');
   return compactRows([
     accentedBeats !== '' && {
       label: t('session.settings.accentedBeats'),
@@ -110,30 +107,25 @@ function listPatternRows(config: MetronomeConfig, t: TFunction): SettingRow[] {
       label: t('session.settings.subdivision'),
       value: t(`common.subdivisions.${subdivision}`),
     },
-    hasSwing && {
-      label: t('session.settings.swing'),
-      value: t('common.percent', { percent: swingPercent }),
-    },
     { label: t('common.sound'), value: t(`common.sounds.${config.soundId}`) },
   ]);
 }
 
 function listOptionRows(config: MetronomeConfig, t: TFunction): SettingRow[] {
-  const { mode, measureLimit, mutedMeasureCount } = config;
-  return compactRows([
-    mutedMeasureCount > 0 && {
-      label: t('session.settings.gapTrainer'),
-      value: t('session.settings.gapTrainerValue', {
-        audibleCount: config.audibleMeasureCount,
-        mutedCount: mutedMeasureCount,
-      }),
-    },
-    measureLimit !== null &&
-      (mode === 'regular' || mode === 'poly') && {
-        label: t('session.settings.stopAfter'),
-        value: t('session.settings.measures', { count: measureLimit }),
-      },
-  ]);
+  const values = {
+    measureLimit: t('session.settings.measures', {
+      count: config.measureLimit ?? 0,
+    }),
+    gapTrainer: t('session.settings.gapTrainerValue', {
+      audibleCount: config.audibleMeasureCount,
+      mutedCount: config.mutedMeasureCount,
+    }),
+    swing: t('common.percent', { percent: config.swingPercent }),
+  };
+  return listActiveOptions(config).map(option => ({
+    label: t(`session.settings.${option}`),
+    value: values[option],
+  }));
 }
 
 /** The settings that the configuration's mode plays, and its active options. */

@@ -14,7 +14,7 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
 import { Achievements } from './components/Achievements';
-import { CurrentStreak } from './components/CurrentStreak';
+import { StreakCard } from './components/StreakCard';
 
 export function SummaryScreen({
   route,
@@ -46,13 +46,12 @@ export function SummaryScreen({
         </>
       }
     >
-      {/* Focusable, so that a keyboard can scroll content that has no control. */}
-      <View tabIndex={0} className="grow justify-center gap-2.5 pt-2">
+      <View className="grow justify-center gap-2.5 pt-2">
         <SessionHeadline session={session} testIdPrefix="summary" />
         <UnsavedSessionCard sessionId={sessionId} />
         <SessionFigures session={session} testIdPrefix="summary" />
         <Achievements session={session} />
-        <CurrentStreak />
+        <StreakCard />
       </View>
     </Screen>
   );

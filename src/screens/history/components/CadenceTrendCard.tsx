@@ -44,6 +44,16 @@ export function CadenceTrendCard({
   );
   const unit = t('common.rateUnits.cadence');
   const sign = changeSpm > 0 ? '+' : '';
+  const changeFact = {
+    label: t('history.progress.cadence.change', {
+      date: formatDate(parseISO(firstWeek.startDate), 'dayMonthShort'),
+    }),
+    value: `${sign}${formatNumber(changeSpm)} ${unit}`,
+  };
+  const bestFact = {
+    label: t('history.progress.cadence.best'),
+    value: `${formatNumber(maxSpm)} ${unit}`,
+  };
   return (
     <WeeklyChartCard
       title={title}
@@ -57,18 +67,7 @@ export function CadenceTrendCard({
       }
       unit={selectedWeek ? unit : ''}
       ticks={ticks}
-      facts={[
-        {
-          label: t('history.progress.cadence.change', {
-            date: formatDate(parseISO(firstWeek.startDate), 'dayMonthShort'),
-          }),
-          value: `${sign}${formatNumber(changeSpm)} ${unit}`,
-        },
-        {
-          label: t('history.progress.cadence.best'),
-          value: `${formatNumber(maxSpm)} ${unit}`,
-        },
-      ]}
+      facts={runWeeks.length > 1 ? [changeFact, bestFact] : [bestFact]}
       testID="history-cadence"
     >
       <CadenceLine

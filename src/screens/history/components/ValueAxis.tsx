@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocale } from '@/hooks/useLocale';
 import { getPlotY, PLOT_HEIGHT } from '@/screens/history/chartGeometry';
 import { Text } from '@/ui/Text';
 
 type ValueAxisProps = { ticks: number[] };
 
 export function ValueAxis({ ticks }: ValueAxisProps): ReactElement {
+  const { formatNumber } = useLocale();
   return (
     <View aria-hidden className="w-9">
       {ticks.map(tick => (
@@ -16,7 +18,7 @@ export function ValueAxis({ ticks }: ValueAxisProps): ReactElement {
           style={{ top: `${(100 * getPlotY(tick, ticks)) / PLOT_HEIGHT}%` }}
         >
           <Text variant="micro" color="muted" numberOfLines={1}>
-            {tick}
+            {formatNumber(tick)}
           </Text>
         </View>
       ))}

@@ -10,6 +10,7 @@ import {
   type ReflectionDraft,
 } from '@/domain/history/reflectionDraft';
 import type { Session } from '@/domain/history/session';
+import { useHideWriteFailure } from '@/features/notices/useHideWriteFailure';
 import { SessionRow } from '@/features/sessions/SessionRow';
 import { useApplication } from '@/hooks/useApplication';
 import { useFieldScroll } from '@/screens/reflection/useFieldScroll';
@@ -39,6 +40,7 @@ export function ReflectionForm({
 }: ReflectionFormProps): ReactElement {
   const { t } = useTranslation();
   const { history } = useApplication();
+  const hideWriteFailure = useHideWriteFailure();
   const scrollViewRef = useRef<ScrollView>(null);
   const { revealField, handleFieldLayout, handleViewportLayout } =
     useFieldScroll<(typeof FIELDS)[number]>(scrollViewRef);
@@ -51,6 +53,7 @@ export function ReflectionForm({
 
   const saveDraft = (): void => {
     setWasSubmitted(true);
+    hideWriteFailure();
     const invalidField = FIELDS.find(field => hasError[field]);
     if (invalidField) revealField(invalidField);
     if (input && history.saveReflection(session.id, input)) onClose();

@@ -92,16 +92,18 @@ export function TagPicker({
         )}
       </View>
       {isTyping && (
-        <TextField
-          label={t('reflection.newTag')}
-          value={draft.typedTags}
-          onChangeText={typedTags => onChange({ typedTags })}
-          onSubmitEditing={confirmTypedTags}
-          onFocus={onFocus}
-          submitBehavior="submit"
-          autoFocus
-          testID="reflection-tag-input"
-        />
+        <View className="mt-1.5">
+          <TextField
+            label={t('reflection.newTag')}
+            value={draft.typedTags}
+            onChangeText={typedTags => onChange({ typedTags })}
+            onSubmitEditing={confirmTypedTags}
+            onFocus={onFocus}
+            submitBehavior="submit"
+            autoFocus
+            testID="reflection-tag-input"
+          />
+        </View>
       )}
       {hasError && (
         <FieldError

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHideWriteFailure } from '@/features/notices/useHideWriteFailure';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
 
@@ -22,6 +23,7 @@ export function DeleteButton({
   ...buttonProps
 }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
+  const hideWriteFailure = useHideWriteFailure();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -38,6 +40,7 @@ export function DeleteButton({
         isDestructive
         onConfirm={() => {
           setIsConfirming(false);
+          hideWriteFailure();
           onDelete();
         }}
         onCancel={() => setIsConfirming(false)}

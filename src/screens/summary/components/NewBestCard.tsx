@@ -25,20 +25,19 @@ export function NewBestCard({ best, delayMs }: NewBestCardProps): ReactElement {
         <Icon icon={Trophy} color="inverse-accent" size={30} />
       </Celebration>
       <View className="flex-1 py-1">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="caption" color="inverse-muted">
-            {t('session.summary.newBest')}
-          </Text>
-          {margin !== null && (
-            <Text variant="caption" weight="extrabold" color="inverse-accent">
-              {`+${formatValue(margin)}`}
-            </Text>
-          )}
-        </View>
+        <Text variant="caption" color="inverse-muted">
+          {t('session.summary.newBest')}
+        </Text>
         <Text variant="row" color="inverse-foreground">
           {`${t(`history.bests.${type}.name`)}: ${formatValue(value)}${unitSuffix}`}
         </Text>
       </View>
+      {margin !== null && (
+        <Text
+          variant="fixed"
+          color="inverse-accent"
+        >{`+${formatValue(margin)}`}</Text>
+      )}
     </Card>
   );
 }

@@ -1,0 +1,267 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import {
+  buildDailySessions,
+  buildReflection,
+  buildRun,
+  buildSession,
+} from '@test/buildSession';
+import {
+  playMetronome,
+  queryRows,
+  renderAppWithRecords,
+} from '@test/historyScreens';
+import { advanceTimers, pressControls } from '@test/renderApp';
+
+// jest.config.js maps the package to its source, whose handler registry the utilities must share.
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual<object>('react-native-gesture-handler/src/jestUtils'),
+);
+
+/** Makes each week 10 points wide, and each of the heatmap's days 10 points high. */
+const CHART_WIDTH = 260;
+
+async function renderHistory(
+  records: Record<string, unknown>,
+  view = 'sessions',
+) {
+  const app = await renderAppWithRecords(records);
+  await pressControls('tab-history', `history-view-${view}`);
+  return app;
+}
+
+async function touchChart(
+  testId: string,
+  gestureType: 'tap' | 'drag',
+  point: { x: number; y: number },
+) {
+  fireEvent(screen.getByTestId(testId), 'layout', {
+    nativeEvent: { layout: { width: CHART_WIDTH } },
+  });
+  // The gesture receives the callbacks of the new render asynchronously.
+  await advanceTimers(1);
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`${testId}-${gestureType}`), [
+      point,
+      point,
+      point,
+      point,
+    ]),
+  );
+}
+
+function expectText(testId: string, text: string | RegExp) {
+  expect(screen.getByTestId(testId)).toHaveTextContent(text);
+}
+
+describe('the session list', () => {
+  test('groups the sessions by day, with the total of each day', async () => {
+    await renderHistory({
+      sessions: [
+        buildSession({ activeSec: 600 }),
+        buildRun({ activeSec: 300 }),
+        buildSession({ localDate: '2027-01-12', activeSec: 120 }),
+      ],
+    });
+
+    expect(screen.getByRole('heading', { name: /Today/ })).toHaveTextContent(
+      'Today15 min',
+    );
+    expect(
+      screen.getByRole('heading', { name: /Yesterday/ }),
+    ).toHaveTextContent('Yesterday2 min');
+  });
+
+  test('marks a session that has a reflection with its mood', async () => {
+    const session = buildSession();
+    await renderHistory({
+      sessions: [session],
+      reflections: [buildReflection(session)],
+    });
+
+    expect(screen.getByLabelText('Reflection: Good')).toBeOnTheScreen();
+  });
+
+  test('renders only the first rows of a long history', async () => {
+    await renderHistory({ sessions: buildDailySessions('2024-01-01', 1000) });
+
+    expect(queryRows().length).toBeGreaterThan(0);
+    expect(queryRows().length).toBeLessThan(20);
+  });
+
+  test('does not render a session saved on another tab until History is shown again', async () => {
+    const app = await renderHistory({});
+
+    await playMetronome(app, 10);
+    expect(
+      screen.queryByTestId('history-session-row', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+
+    await pressControls('tab-history');
+    expect(queryRows()).toHaveLength(1);
+  });
+
+  test('offers to open a tool while it is empty', async () => {
+    await renderHistory({});
+
+    await pressControls('history-open-cadence-button');
+
+    expect(screen.getByTestId('tab-cadence')).toBeSelected();
+  });
+});
+
+describe('the filter', () => {
+  test('applies to the list and the heatmap, and not to the streak', async () => {
+    await renderHistory({
+      sessions: [
+        buildRun({ activeSec: 300 }),
+        buildSession({ localDate: '2027-01-12' }),
+      ],
+    });
+
+    await pressControls('history-filter-cadence');
+
+    expect(queryRows()).toHaveLength(1);
+    expectText('history-heatmap-value', '5 min');
+    expectText('history-current-streak-value', '2');
+  });
+
+  test('has its own empty state when nothing matches', async () => {
+    await renderHistory({ sessions: [buildSession()] });
+
+    await pressControls('history-filter-cadence');
+
+    expect(screen.getByText('No runs yet')).toBeOnTheScreen();
+  });
+});
+
+describe('today', () => {
+  const sessions = buildDailySessions('2027-01-10', 3);
+
+  test('changes at midnight', async () => {
+    const app = await renderAppWithRecords({ sessions });
+    app.clock.setDate(new Date(2027, 0, 13, 23, 59, 59));
+    await pressControls('tab-history');
+    expectText('history-current-streak-value', '3');
+
+    app.clock.advanceMs(1000);
+    await advanceTimers(1000);
+
+    expectText('history-current-streak-value', '0');
+    expectText('history-longest-streak-value', '3');
+  });
+
+  test('is read again when the app returns to the foreground', async () => {
+    const app = await renderHistory({ sessions });
+    await app.setAppActive(false);
+    app.clock.setDate(new Date(2027, 0, 15, 9, 0));
+
+    await app.setAppActive(true);
+
+    expectText('history-current-streak-value', '0');
+  });
+});
+
+describe('the heatmap', () => {
+  const sessions = [
+    buildSession({ activeSec: 120 }),
+    buildSession({ localDate: '2027-01-05', activeSec: 600 }),
+  ];
+
+  test.each(['tap', 'drag'] as const)(
+    'shows the total of the day under a %s',
+    async gestureType => {
+      await renderHistory({ sessions });
+
+      await touchChart('history-heatmap', gestureType, { x: 245, y: 15 });
+
+      expectText('history-heatmap-title', 'Tue, January 5');
+      expectText('history-heatmap-value', '10 min');
+    },
+  );
+
+  test('gives today to the first swipe of a screen reader', async () => {
+    await renderHistory({ sessions });
+
+    fireEvent(screen.getByTestId('history-heatmap'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(screen.getByTestId('history-heatmap')).toHaveAccessibilityValue({
+      text: 'Today, 2 min',
+    });
+  });
+});
+
+describe('Progress', () => {
+  const sessions = [
+    buildRun({ activeSec: 600, avgRate: 170 }),
+    buildSession({ localDate: '2027-01-12', activeSec: 300 }),
+    buildRun({ localDate: '2026-12-30', activeSec: 1800, avgRate: 162.5 }),
+  ];
+
+  test("starts on this week's minutes and cadence", async () => {
+    await renderHistory({ sessions }, 'progress');
+
+    expectText('history-minutes-value', '15');
+    expectText('history-cadence-value', '170');
+    expect(screen.getByText('+7.5 SPM')).toBeOnTheScreen();
+  });
+
+  test('reads the week that is pressed', async () => {
+    await renderHistory({ sessions }, 'progress');
+
+    await touchChart('history-minutes-chart', 'tap', { x: 235, y: 50 });
+
+    expectText('history-minutes-week', 'Dec 28 – Jan 3');
+    expectText('history-minutes-value', '30');
+  });
+
+  test('says that a pressed week has no run', async () => {
+    await renderHistory({ sessions }, 'progress');
+
+    await touchChart('history-cadence-chart', 'tap', { x: 245, y: 50 });
+
+    expectText('history-cadence-value', 'No run');
+  });
+});
+
+describe('Bests', () => {
+  test('opens the session that holds a best', async () => {
+    await renderHistory(
+      { sessions: [buildSession(), buildRun({ activeSec: 3130 })] },
+      'bests',
+    );
+
+    await pressControls('history-longestSession-button');
+
+    expectText('detail-duration-value', '52:10');
+  });
+
+  test('gives a card without a session its own text', async () => {
+    await renderHistory({ sessions: [buildSession()] }, 'bests');
+
+    expect(
+      screen.getByText('Go for a run to set your first cadence record.'),
+    ).toBeOnTheScreen();
+    expectText('history-mostBeats-value', '120');
+  });
+});
+
+test('an earned badge shows its date, also without its session', async () => {
+  const earnedAt = new Date(2026, 6, 14, 12).toISOString();
+  await renderHistory(
+    { badges: [{ id: 'firstBeat', earnedAt, sessionId: 'deleted' }] },
+    'badges',
+  );
+
+  expect(
+    screen.getByLabelText(/^First Beat, earned: July 14\./),
+  ).toBeOnTheScreen();
+});
