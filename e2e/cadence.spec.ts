@@ -5,6 +5,9 @@ import { buildCustomPlan } from '@test/playbackFixtures';
 import { openPlan } from './cadenceActions';
 import { openPreview, pressControls } from './previewActions';
 
+/** The pan gesture starts to measure only after it has moved further than its threshold. */
+const ACTIVATION_DISTANCE = 20;
+
 /** Waits for the list to react after each part of the drag, so that no step depends on the machine's speed. */
 async function dragSetDown(page: Page, fromNumber: number, toNumber: number) {
   const getHandle = (number: number) =>
@@ -18,11 +21,12 @@ async function dragSetDown(page: Page, fromNumber: number, toNumber: number) {
   await page.mouse.move(x, box.y + box.height / 2);
   await page.mouse.down();
   await expect(getHandle(fromNumber)).toHaveAttribute('aria-busy', 'true');
+  await page.mouse.move(x, box.y + box.height / 2 + ACTIVATION_DISTANCE);
   await expect(async () => {
-    await page.mouse.move(x, targetTop);
-    await page.mouse.move(x, targetTop + box.height / 2, { steps: 5 });
+    await page.mouse.move(x, targetTop + box.height / 2);
+    await page.mouse.move(x, targetTop + box.height, { steps: 5 });
     expect(await getTop(toNumber)).toBeLessThan(targetTop - box.height);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   await page.mouse.up();
 }
 

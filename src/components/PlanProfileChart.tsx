@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { PlannedPhase } from '@/domain/timeline/segment';
+import { buildRoundedRectPath } from '@/ui/buildRoundedRectPath';
 import { useThemeColor, type ColorToken } from '@/ui/theme/useThemeColor';
 
 import {
@@ -16,6 +17,8 @@ import {
 } from './planProfileLayout';
 
 const MAX_CORNER_RADIUS = 8;
+/** A single phase has no heights to compare, so it is drawn as a progress bar. */
+const SINGLE_PHASE_HEIGHT = 14;
 
 type PlanProfileChartProps = {
   /** From `summarizePlan`. Nothing is drawn if it is empty. */
@@ -30,7 +33,7 @@ type PlanProfileChartProps = {
 export function PlanProfileChart({
   profile,
   progressSec,
-  height = 36,
+  height: requestedHeight = 36,
   testID,
 }: PlanProfileChartProps): ReactElement | null {
   const { t } = useTranslation();
@@ -41,6 +44,7 @@ export function PlanProfileChart({
   );
   if (profile.length === 0) return null;
 
+  const height = profile.length === 1 ? SINGLE_PHASE_HEIGHT : requestedHeight;
   const layerProps = { bars, width, height };
   const hasProgress = progressSec !== undefined;
   return (
@@ -90,19 +94,15 @@ function describeProfile(
   return parts.join(', ');
 }
 
-function buildBarPath(bar: ProfileBar, chartHeight: number): string {
-  const height = bar.heightRatio * chartHeight;
-  const radius = Math.min(MAX_CORNER_RADIUS, bar.width / 3, height / 2);
-  const edgeWidth = bar.width - 2 * radius;
-  const edgeHeight = height - 2 * radius;
-  const arc = `a${radius} ${radius} 0 0 1`;
-  return [
-    `M${bar.x + radius} ${chartHeight - height}`,
-    `h${edgeWidth} ${arc} ${radius} ${radius}`,
-    `v${edgeHeight} ${arc} ${-radius} ${radius}`,
-    `h${-edgeWidth} ${arc} ${-radius} ${-radius}`,
-    `v${-edgeHeight} ${arc} ${radius} ${-radius}z`,
-  ].join('');
+function buildBarPath(
+  { x, width, heightRatio }: ProfileBar,
+  chartHeight: number,
+): string {
+  const height = heightRatio * chartHeight;
+  return buildRoundedRectPath(
+    { x, y: chartHeight - height, width, height },
+    Math.min(MAX_CORNER_RADIUS, width / 3),
+  );
 }
 
 type BarLayerProps = {

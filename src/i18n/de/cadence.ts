@@ -16,7 +16,7 @@ export const cadence: Translation<'cadence'> = {
   commonDurations: 'Übliche Laufzeiten',
   regular: {
     title: 'Ohne Zeitlimit',
-    message: 'Etwa {{steps}} Schritte pro {{minutes}} Minuten, bis du stoppst.',
+    message: 'Etwa {{steps}} Schritte pro {{minutes}} Minuten',
   },
   fixedInterval: {
     sets: 'Sätze',

@@ -14,7 +14,7 @@ export const cadence = {
   commonDurations: 'Common durations',
   regular: {
     title: 'No time limit',
-    message: 'About {{steps}} steps every {{minutes}} minutes, until you stop.',
+    message: 'About {{steps}} steps every {{minutes}} minutes',
   },
   fixedInterval: {
     sets: 'Sets',

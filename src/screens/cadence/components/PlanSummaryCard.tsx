@@ -1,7 +1,7 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlanProfileChart } from '@/components/PlanProfileChart';
 import { summarizePlan } from '@/domain/cadence/planSummary';
@@ -12,18 +12,13 @@ import { RowContent } from '@/ui/RowContent';
 import { Stat } from '@/ui/Stat';
 
 const OPEN_ENDED_ESTIMATE_MIN = 10;
-/** Only Custom Interval and Cadence Ramp have different cadences to tell apart by height. */
-const CHART_HEIGHTS = {
-  regular: 0,
-  timed: 14,
-  fixedInterval: 28,
-  customInterval: 56,
-  ramp: 56,
-};
+/** From about this text size the two figures wrap to a line each. */
+const STACKED_FONT_SCALE = 1.5;
 
 export function PlanSummaryCard(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { plan } = useCurrentPlan();
   const { totalSec, stepCount, profile } = summarizePlan(plan);
 
@@ -53,13 +48,13 @@ export function PlanSummaryCard(): ReactElement {
         <Stat
           label={t('cadence.summary.steps')}
           value={formatNumber(stepCount)}
-          className="items-end"
+          className={fontScale < STACKED_FONT_SCALE ? 'items-end' : undefined}
           testID="cadence-steps-value"
         />
       </View>
       <PlanProfileChart
         profile={profile}
-        height={CHART_HEIGHTS[plan.mode]}
+        height={plan.mode === 'fixedInterval' ? 28 : 56}
         testID="cadence-profile-chart"
       />
     </Card>

@@ -30,15 +30,15 @@ export function TapPad({
       aria-label={t('cadence.finder.tap')}
       onPress={onTap}
       testID="cadence-finder-tap-button"
-      className="min-h-56 items-center justify-center gap-2 rounded-card bg-inverse px-4 py-5"
+      className="min-h-56 items-center justify-center gap-2 rounded-card bg-accent px-4 py-5"
     >
       <View className="h-23 justify-center">
         {measuredSpm === null ? (
-          <Icon icon={Footprints} color="inverse-accent" size={60} />
+          <Icon icon={Footprints} color="accent-foreground" size={60} />
         ) : (
           <Text
             variant="tempo"
-            color="inverse-foreground"
+            color="accent-foreground"
             isTabular
             testID="cadence-finder-spm-value"
           >
@@ -46,7 +46,7 @@ export function TapPad({
           </Text>
         )}
       </View>
-      <Text variant="action" color="inverse-foreground" className="text-center">
+      <Text variant="action" color="accent-foreground" className="text-center">
         {measuredSpm === null ? prompt : t('cadence.finder.measuredRate')}
       </Text>
       <View className="mt-2 flex-row gap-2">
@@ -54,10 +54,8 @@ export function TapPad({
           <View
             key={index}
             className={twJoin(
-              'size-2.5 rounded-full',
-              index < tapCount
-                ? 'bg-inverse-accent'
-                : 'bg-inverse-muted opacity-40',
+              'size-2.5 rounded-full bg-accent-foreground',
+              index >= tapCount && 'opacity-30',
             )}
           />
         ))}
