@@ -1,6 +1,7 @@
 import type { Translation } from '@/i18n/Translation';
 
 export const history: Translation<'history'> = {
+  loading: 'Verlauf wird geladen',
   viewsLabel: 'Ansichten des Verlaufs',
   views: {
     sessions: 'Einheiten',

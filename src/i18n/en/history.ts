@@ -1,4 +1,5 @@
 export const history = {
+  loading: 'Loading your history',
   viewsLabel: 'History views',
   views: {
     sessions: 'Sessions',

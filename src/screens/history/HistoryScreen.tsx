@@ -1,31 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SessionFilter } from '@/domain/history/sessionList';
-import { useToday } from '@/features/sessions/useToday';
 import { Screen } from '@/ui/Screen';
 import { ScreenTitle } from '@/ui/ScreenTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
-import { BadgesView } from './components/BadgesView';
-import { BestsView } from './components/BestsView';
-import { ProgressView } from './components/ProgressView';
-import { SessionsView } from './components/SessionsView';
-import { useFocusedHistory } from './useFocusedHistory';
-
-const VIEWS = ['sessions', 'progress', 'bests', 'badges'] as const;
+import {
+  HISTORY_VIEWS,
+  HistoryContent,
+  type HistoryView,
+} from './components/HistoryContent';
+import { LoadingIndicator } from './components/LoadingIndicator';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const history = useFocusedHistory();
-  const today = useToday();
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('sessions');
-  const [filter, setFilter] = useState<SessionFilter>('all');
-  const { sessions } = history;
+  const [view, setView] = useState<HistoryView>('sessions');
+
+  // The content's first render may read every session, so the tab opens one frame before it.
+  // A deferred render would not do: each beat of a playing metronome restarts it.
+  const [isContentReady, setIsContentReady] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsContentReady(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function HistoryScreen(): ReactElement {
           <ScreenTitle title={t('common.tabs.history')} />
           <SegmentedControl
             label={t('history.viewsLabel')}
-            options={VIEWS.map(value => ({
+            options={HISTORY_VIEWS.map(value => ({
               value,
               label: t(`history.views.${value}`),
             }))}
@@ -48,19 +49,7 @@ export function HistoryScreen(): ReactElement {
         </>
       }
     >
-      {view === 'sessions' && (
-        <SessionsView
-          history={history}
-          today={today}
-          filter={filter}
-          onFilterChange={setFilter}
-        />
-      )}
-      {view === 'progress' && (
-        <ProgressView sessions={sessions} today={today} />
-      )}
-      {view === 'bests' && <BestsView sessions={sessions} today={today} />}
-      {view === 'badges' && <BadgesView history={history} today={today} />}
+      {isContentReady ? <HistoryContent view={view} /> : <LoadingIndicator />}
     </Screen>
   );
 }

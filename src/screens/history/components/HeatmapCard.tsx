@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { DailyTotals } from '@/domain/history/dailyTotals';
 import { buildHeatmap } from '@/domain/history/heatmap';
-import type { LocalDate } from '@/domain/history/localDate';
+import { HISTORY_WEEK_COUNT, type LocalDate } from '@/domain/history/localDate';
 import { useDayFormatter } from '@/features/sessions/useDayFormatter';
 import { useLocale } from '@/hooks/useLocale';
 import { Card } from '@/ui/Card';
@@ -36,7 +36,7 @@ export function HeatmapCard({
   const selectedIndex = selectedCell && cells.indexOf(selectedCell);
   const title = selectedCell
     ? formatDay(selectedCell.localDate)
-    : t('history.heatmap.title', { weekCount: weeks.length });
+    : t('history.heatmap.title', { weekCount: HISTORY_WEEK_COUNT });
   const duration = formatMinutes(selectedCell?.activeSec ?? totalActiveSec);
 
   return (
@@ -64,7 +64,7 @@ export function HeatmapCard({
         // Before a selection, a screen reader's first swipe selects today.
         selectedIndex={selectedIndex ?? cells.length}
         onSelect={index => setSelectedDate(cells[index]?.localDate)}
-        aspectRatio={weeks.length / ROW_COUNT}
+        aspectRatio={HISTORY_WEEK_COUNT / ROW_COUNT}
         testID="history-heatmap"
       >
         <HeatmapGrid
