@@ -46,6 +46,8 @@ function createScreenProject(
       // Metro bundles this package's source too. Its CommonJS build has lost some worklet markers.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler$':
         '<rootDir>/node_modules/react-native-gesture-handler/src',
       ...preset.moduleNameMapper,

@@ -17,11 +17,6 @@ import {
 } from '@test/historyScreens';
 import { advanceTimers, pressControls } from '@test/renderApp';
 
-// jest.config.js maps the package to its source, whose handler registry the utilities must share.
-jest.mock('react-native-gesture-handler/jest-utils', () =>
-  jest.requireActual<object>('react-native-gesture-handler/src/jestUtils'),
-);
-
 /** Makes each week 10 points wide, and each of the heatmap's days 10 points high. */
 const CHART_WIDTH = 260;
 

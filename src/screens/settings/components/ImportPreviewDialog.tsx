@@ -33,7 +33,9 @@ export function ImportPreviewDialog({
   const { formatNumber } = useLocale();
   const { fileName, hasChanges, invalidRecordCount } = preview;
   const textGroup = hasChanges ? 'preview' : 'noChanges';
-  const rows = COUNT_NAMES.filter(name => preview[name] > 0).map(name => ({
+  const rows: { label: string; value: string }[] = COUNT_NAMES.filter(
+    name => preview[name] > 0,
+  ).map(name => ({
     label: t(`settings.import.counts.${name}`),
     value: formatNumber(preview[name]),
   }));
