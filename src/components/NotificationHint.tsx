@@ -1,10 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useApplication } from '@/hooks/useApplication';
 import { usePlayback } from '@/hooks/usePlayback';
+import { useSettings } from '@/hooks/useSettings';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -13,7 +15,10 @@ import { Text } from '@/ui/Text';
 export function NotificationHint(): ReactElement | null {
   const { t } = useTranslation();
   const isDenied = usePlayback(state => state.isNotificationDenied);
-  const [isDismissed, setIsDismissed] = useState(false);
+  const { updateSettings } = useApplication().settings;
+  const isDismissed = useSettings(
+    settings => settings.isNotificationHintDismissed,
+  );
   if (!isDenied || isDismissed) return null;
 
   return (
@@ -29,7 +34,7 @@ export function NotificationHint(): ReactElement | null {
         label={t('notification.dismissHint')}
         icon={X}
         variant="plain"
-        onPress={() => setIsDismissed(true)}
+        onPress={() => updateSettings({ isNotificationHintDismissed: true })}
         testID="notification-hint-dismiss-button"
       />
     </View>

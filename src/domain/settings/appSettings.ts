@@ -21,16 +21,22 @@ export const appSettingsSchema = z.object({
   lastTapTimes: z.array(z.number()).catch([]),
   mixWithOtherAudio: z.boolean().catch(false),
   audioDelayMs: createIntegerSchema(SETTINGS_RANGES.audioDelayMs).catch(0),
+  isNotificationHintDismissed: z.boolean().catch(false),
 });
 
 export type AppSettings = z.infer<typeof appSettingsSchema>;
 
 export const DEFAULT_APP_SETTINGS: AppSettings = appSettingsSchema.parse({});
 
-/** True when every preference has its default. `lastTapTimes` is not a preference. */
+/** The fields that record use of the app rather than a preference. */
+const USAGE_FIELDS: (keyof AppSettings)[] = [
+  'lastTapTimes',
+  'isNotificationHintDismissed',
+];
+
 export function hasDefaultPreferences(settings: AppSettings): boolean {
   return appSettingsSchema
     .keyof()
-    .options.filter(key => key !== 'lastTapTimes')
+    .options.filter(key => !USAGE_FIELDS.includes(key))
     .every(key => settings[key] === DEFAULT_APP_SETTINGS[key]);
 }

@@ -160,3 +160,16 @@ describe('the setlist', () => {
     expect(screen.getByText('Poly Rhythm · 3:2')).toBeOnTheScreen();
   });
 });
+
+it('does not show a dismissed notification hint after a restart', async () => {
+  const firstApp = await renderApp();
+  firstApp.localNotifications.permission = 'denied';
+  await pressControls(START, 'notification-hint-dismiss-button');
+  screen.unmount();
+
+  const app = await renderApp({ storage: firstApp.storage.clone() });
+  app.localNotifications.permission = 'denied';
+  await pressControls(START);
+
+  expect(screen.queryByTestId('notification-hint')).toBeNull();
+});
