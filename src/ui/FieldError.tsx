@@ -15,7 +15,7 @@ export function FieldError({ message, testID }: FieldErrorProps): ReactElement {
   return (
     <View role="alert" testID={testID} className="flex-row items-center gap-2">
       <Icon icon={CircleAlert} color="danger" size={16} />
-      <Text variant="caption" color="danger" className="shrink">
+      <Text variant="caption" color="danger" className="flex-1">
         {message}
       </Text>
     </View>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type SegmentedControlProps<Value> = {
@@ -30,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const denseVariant = useIsNarrowWindow() ? 'tiny' : 'dense';
-  const densePadding = useWindowDimensions().fontScale > 1.2 ? 'px-3' : 'px-1';
+  const densePadding = useHasLargeText() ? 'px-2.5' : 'px-1';
   return (
     <View
       role="radiogroup"

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PresetRecord } from '@/application/presets/createPresetWorkflow';
 import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
+import { useHasLargeText } from '@/ui/useHasLargeText';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { PresetManager, type PresetManagerProps } from './PresetManager';
 
@@ -21,16 +24,22 @@ export function PresetsButton<T extends PresetRecord>(
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`presets.${props.tool}.title`);
   const closeSheet = (): void => setIsOpen(false);
+  const isNarrow = useIsNarrowWindow();
+  const isIconOnly = useHasLargeText() || isNarrow;
+  const buttonProps = {
+    label: title,
+    icon: Bookmark,
+    variant: 'surface',
+    onPress: () => setIsOpen(true),
+    testID: `${props.tool}-presets-button`,
+  } as const;
   return (
     <>
-      <Button
-        label={title}
-        icon={Bookmark}
-        size="small"
-        variant="surface"
-        onPress={() => setIsOpen(true)}
-        testID={`${props.tool}-presets-button`}
-      />
+      {isIconOnly ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} size="small" />
+      )}
       <Sheet
         isOpen={isOpen}
         onClose={closeSheet}

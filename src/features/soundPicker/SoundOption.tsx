@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { twJoin } from 'tailwind-merge';
 
@@ -9,12 +8,12 @@ import type { SoundId } from '@/domain/sound/soundId';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { useThemeColor } from '@/ui/theme/useThemeColor';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 
 const BAR_COUNT = 10;
 const BAR_WIDTH = 3;
 const BAR_PITCH = 5.5;
 const ENVELOPE_HEIGHT = 24;
-const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 
 function buildEnvelopePath(soundId: SoundId): string {
   return calculateSoundEnvelope(soundId, BAR_COUNT)
@@ -38,19 +37,17 @@ export function SoundOption({
   onPress,
 }: SoundOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const barColor = useThemeColor(isSelected ? 'inverse-accent' : 'muted');
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={{
-        flexBasis: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%',
-      }}
       testID={`sound-option-${soundId}`}
       className={twJoin(
         'min-h-16 grow items-center justify-center gap-1 rounded-[20px] px-1 py-2 shadow-card',
+        hasLargeText ? 'basis-[45%]' : 'basis-[30%]',
         isSelected ? 'bg-inverse' : 'bg-surface',
       )}
     >

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DEFAULT_VOLUME } from '@/domain/preset';
 import { SOUND_IDS, type SoundId } from '@/domain/sound/soundId';
 import { useServices } from '@/services/ServicesContext';
 import { Sheet } from '@/ui/Sheet';
@@ -15,14 +14,14 @@ type SoundPickerSheetProps = {
   title: string;
   soundId: SoundId;
   /** The volume of the preview. */
-  volume?: number;
+  volume: number;
   onChange: (soundId: SoundId) => void;
 };
 
 /** Selecting a sound plays it and keeps the sheet open, so that users can compare. */
 export function SoundPickerSheet({
   soundId,
-  volume = DEFAULT_VOLUME,
+  volume,
   onChange,
   ...sheetProps
 }: SoundPickerSheetProps): ReactElement {

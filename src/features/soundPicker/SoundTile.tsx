@@ -8,7 +8,7 @@ import { SoundPickerSheet } from './SoundPickerSheet';
 
 type SoundTileProps = {
   soundId: SoundId;
-  volume?: number;
+  volume: number;
   onChange: (soundId: SoundId) => void;
   className?: string;
   testID: string;

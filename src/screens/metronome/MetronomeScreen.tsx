@@ -1,3 +1,4 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import type { MetronomeMode } from '@/domain/metronome/metronomeConfig';
 import { PresetsButton } from '@/features/presets/PresetsButton';
 import { useApplication } from '@/hooks/useApplication';
 import { Card } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { ScreenTitle } from '@/ui/ScreenTitle';
 import { Separator } from '@/ui/Separator';
@@ -17,6 +19,7 @@ import { Counters } from './components/Counters';
 import { GapTrainerOption } from './components/GapTrainerOption';
 import { LoopPanel } from './components/LoopPanel';
 import { MeasureLimitOption } from './components/MeasureLimitOption';
+import { MetronomeVolume } from './components/MetronomeVolume';
 import { ModeSelector } from './components/ModeSelector';
 import { OptionChips } from './components/OptionChips';
 import { PolyLanes } from './components/PolyLanes';
@@ -27,7 +30,6 @@ import { SettingTiles } from './components/SettingTiles';
 import { SwingOption } from './components/SwingOption';
 import { TempoDial } from './components/TempoDial';
 import { TransportControls } from './components/TransportControls';
-import { VolumeRow } from './components/VolumeRow';
 import { describePreset } from './describePreset';
 import { useMetronomeConfig } from './hooks/useMetronomeConfig';
 
@@ -52,6 +54,13 @@ export function MetronomeScreen(): ReactElement {
       testID="metronome-screen"
       header={
         <ScreenTitle title={t('common.tools.metronome')}>
+          <IconButton
+            label={t('metronome.options.title')}
+            icon={SlidersHorizontal}
+            variant="surface"
+            onPress={openOptions}
+            testID="metronome-options-button"
+          />
           <PresetsButton
             tool="metronome"
             workflow={metronomeConfigs}
@@ -75,7 +84,7 @@ export function MetronomeScreen(): ReactElement {
       </Card>
       {ModePanel && <ModePanel />}
       <SettingTiles />
-      <VolumeRow onOpenOptions={openOptions} />
+      <MetronomeVolume />
       <Sheet
         isOpen={isOptionsOpen}
         onClose={() => setIsOptionsOpen(false)}

@@ -8,6 +8,7 @@ import { MIN_CADENCE_TAP_COUNT } from '@/domain/cadence/cadenceSuggestions';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+import { useTapHandlers } from '@/ui/useTapHandlers';
 
 type TapPadProps = {
   tapCount: number;
@@ -22,13 +23,14 @@ export function TapPad({
   onTap,
 }: TapPadProps): ReactElement {
   const { t } = useTranslation();
+  const tapHandlers = useTapHandlers(onTap);
   const prompt = t(
     tapCount === 0 ? 'cadence.finder.tap' : 'cadence.finder.keepTapping',
   );
   return (
     <Pressable
       aria-label={t('cadence.finder.tap')}
-      onPress={onTap}
+      {...tapHandlers}
       testID="cadence-finder-tap-button"
       className="min-h-56 items-center justify-center gap-2 rounded-card bg-accent px-4 py-5"
     >

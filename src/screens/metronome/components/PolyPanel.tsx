@@ -24,6 +24,7 @@ function LayerFields({ layer }: LayerFieldsProps): ReactElement {
   const { updateCurrent } = useApplication().metronomeConfigs;
   const clickCount = useMetronomeConfig(config => config[countField]);
   const isMuted = useMetronomeConfig(config => config[muteField]);
+  const volume = useMetronomeConfig(config => config.volume);
   const soundId = useMetronomeConfig(config =>
     lane === 'a' ? config.soundId : getLayerBSoundId(config),
   );
@@ -65,6 +66,7 @@ function LayerFields({ layer }: LayerFieldsProps): ReactElement {
         onClose={() => setIsPickerOpen(false)}
         title={soundTitle}
         soundId={soundId}
+        volume={volume}
         onChange={selectedId => updateCurrent({ [soundField]: selectedId })}
       />
     </View>

@@ -18,6 +18,7 @@ export function SettingTiles(): ReactElement {
   const beatCount = useMetronomeConfig(config => config.beatsPerMeasure);
   const subdivision = useMetronomeConfig(config => config.subdivision);
   const selectedSoundId = useMetronomeConfig(config => config.soundId);
+  const volume = useMetronomeConfig(config => config.volume);
   // Poly Rhythm has no accents or subdivision, and its panel holds the sounds.
   const isPoly = useMetronomeConfig(config => config.mode === 'poly');
   const [isBeatsOpen, setIsBeatsOpen] = useState(false);
@@ -45,6 +46,7 @@ export function SettingTiles(): ReactElement {
           />
           <SoundTile
             soundId={selectedSoundId}
+            volume={volume}
             onChange={soundId => updateCurrent({ soundId })}
             className="grow"
             testID="metronome-sound-button"

@@ -1,5 +1,5 @@
 import Pointer from 'lucide-react-native/icons/pointer';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
@@ -9,28 +9,20 @@ import { useTapTempo } from '@/screens/metronome/hooks/useTapTempo';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+import { useTapHandlers } from '@/ui/useTapHandlers';
 
-/** Counts a tap when the finger lands, which follows the beat more closely than its release. */
 export function TapButton(): ReactElement {
   const { t } = useTranslation();
   const { tapCount, registerTap } = useTapTempo();
   const isDisabled = useIsRampActive();
-  const hasPressedIn = useRef(false);
+  const tapHandlers = useTapHandlers(registerTap);
 
   return (
     <Pressable
       aria-label={t('metronome.tap.label')}
       accessibilityHint={t('metronome.tap.hint')}
       disabled={isDisabled}
-      onPressIn={() => {
-        hasPressedIn.current = true;
-        registerTap();
-      }}
-      onPress={() => {
-        // A screen reader activates the button without a press-in event.
-        if (!hasPressedIn.current) registerTap();
-        hasPressedIn.current = false;
-      }}
+      {...tapHandlers}
       testID="metronome-tap-button"
       className={twJoin(
         'min-h-14 flex-row items-center justify-center gap-2 rounded-full bg-surface px-5 shadow-card',

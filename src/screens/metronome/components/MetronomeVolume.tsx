@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { VolumeSlider } from '@/components/VolumeSlider';
+import { useApplication } from '@/hooks/useApplication';
+import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+
+export function MetronomeVolume(): ReactElement {
+  const { updateCurrent } = useApplication().metronomeConfigs;
+  const currentVolume = useMetronomeConfig(config => config.volume);
+  return (
+    <VolumeSlider
+      volume={currentVolume}
+      onChange={volume => updateCurrent({ volume })}
+      testID="metronome-volume-slider"
+    />
+  );
+}
