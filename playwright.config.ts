@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './e2e/findChromium';
 
 const PORT = 8090;
 
@@ -19,7 +20,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: findChromium(),
     },
   },
   projects: [

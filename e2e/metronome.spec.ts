@@ -5,25 +5,16 @@ import {
   startProbedMetronome,
   waitForClicks,
 } from './audioProbe';
+import { locateDial } from './locateDial';
 import { openPreview } from './previewActions';
 
 const readBpm = async (page: Page) =>
   Number(await page.getByTestId('metronome-bpm-input').inputValue());
 
-/** Moves the mouse to the dial's ring, at `degrees` clockwise from 12 o'clock. */
-async function moveOnDial(page: Page, degrees: number) {
-  const box = (await page.getByTestId('metronome-bpm-dial').boundingBox())!;
-  const radians = (degrees * Math.PI) / 180;
-  const ringRadius = box.width / 2 - 14;
-  await page.mouse.move(
-    box.x + box.width / 2 + ringRadius * Math.sin(radians),
-    box.y + box.height / 2 - ringRadius * Math.cos(radians),
-  );
-}
-
 /** A slower machine only makes the drag slower, which keeps the dial at its finest resolution. */
 async function dragSlowly(page: Page, fromDegrees: number, toDegrees: number) {
-  await moveOnDial(page, fromDegrees);
+  const moveToDegrees = await locateDial(page);
+  await moveToDegrees(fromDegrees);
   await page.mouse.down();
   const stepDegrees = Math.sign(toDegrees - fromDegrees);
   for (
@@ -32,7 +23,7 @@ async function dragSlowly(page: Page, fromDegrees: number, toDegrees: number) {
     degrees += stepDegrees
   ) {
     await page.waitForTimeout(60);
-    await moveOnDial(page, degrees + stepDegrees);
+    await moveToDegrees(degrees + stepDegrees);
   }
   await page.mouse.up();
 }

@@ -49,7 +49,7 @@ for (const {
     test.use({ viewport, colorScheme, locale });
 
     for (const scene of allScenes.filter(
-      ({ isMain }) => isMain ?? !isMainOnly,
+      ({ isMain }) => isMain || !isMainOnly,
     )) {
       test(scene.name, async ({ page, context }) => {
         const devTools = await context.newCDPSession(page);
