@@ -18,11 +18,16 @@ export type PreviewFaults = {
 
 function createScenarioStorage(scenario: string | null): Storage {
   if (scenario === null) return localStorageAdapter;
-  if (scenario === 'sample' || scenario === 'large')
-    return createMemoryStorage(createSampleData(scenario, new Date()));
-  throw new Error(
-    `scenario must be "sample" or "large", received "${scenario}"`,
-  );
+  if (scenario !== 'sample' && scenario !== 'large') {
+    throw new Error(
+      `scenario must be "sample" or "large", received "${scenario}"`,
+    );
+  }
+  const start = performance.now();
+  const values = createSampleData(scenario, new Date());
+  // The launch benchmark subtracts this time.
+  performance.measure('createSampleData', { start });
+  return createMemoryStorage(values);
 }
 
 /** The real click engine on the browser's audio clock, and stand-ins for the other device services. */
