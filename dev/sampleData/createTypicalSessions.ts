@@ -6,16 +6,13 @@ import { subDays } from 'date-fns/subDays';
 import { DEFAULT_CADENCE_PLAN } from '@/domain/cadence/cadencePlan';
 import type { Session } from '@/domain/history/session';
 import { sortSessionsNewestFirst } from '@/domain/history/sessionList';
+import type { SessionResult } from '@/domain/history/summarizeSession';
 import { DEFAULT_METRONOME_CONFIG } from '@/domain/metronome/metronomeConfig';
 
 import { createRandom, pickInteger, type Random } from './random';
 import { PLAN_END_SEC, simulatePractice, simulateRun } from './randomSessions';
 import { SAMPLE_CONFIGS, SAMPLE_PLANS } from './samplePresets';
-import {
-  scheduleSession,
-  simulateSession,
-  type SessionResult,
-} from './simulateSession';
+import { scheduleSession, simulateSession } from './simulateSession';
 
 const DAY_COUNT = 26 * 7;
 

@@ -2,6 +2,7 @@ import {
   DEFAULT_CADENCE_PLAN,
   type CadencePlan,
 } from '@/domain/cadence/cadencePlan';
+import type { SessionResult } from '@/domain/history/summarizeSession';
 import {
   DEFAULT_METRONOME_CONFIG,
   type MetronomeConfig,
@@ -9,7 +10,7 @@ import {
 
 import { pickInteger, pickItem, type Random } from './random';
 import { SAMPLE_CONFIGS, SAMPLE_PLANS } from './samplePresets';
-import { simulateSession, type SessionResult } from './simulateSession';
+import { simulateSession } from './simulateSession';
 
 /** Later than the end of every finite sample plan. */
 export const PLAN_END_SEC = 3600;

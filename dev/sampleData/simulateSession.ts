@@ -2,18 +2,15 @@ import { buildCadenceProgram } from '@/domain/cadence/buildCadenceProgram';
 import type { CadencePlan } from '@/domain/cadence/cadencePlan';
 import { toLocalDate } from '@/domain/history/localDate';
 import type { EndReason, Session } from '@/domain/history/session';
+import {
+  summarizeSession,
+  type SessionResult,
+} from '@/domain/history/summarizeSession';
 import { buildMetronomeProgram } from '@/domain/metronome/buildMetronomeProgram';
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
 import { UNCONTROLLED_RAMP } from '@/domain/metronome/tempoRamp';
 import { CURRENT_RECORD_ID } from '@/domain/preset';
 import { createSegmentWindow } from '@/domain/timeline/createSegmentWindow';
-import { roundWithTolerance } from '@/domain/timeline/rounding';
-
-/** A session without its id and dates. */
-export type SessionResult = Omit<
-  Session,
-  'id' | 'startedAt' | 'endedAt' | 'localDate'
->;
 
 /** Plays `source` on the app's own timeline until it ends or until `stopSec`. */
 export function simulateSession(
@@ -29,22 +26,10 @@ export function simulateSession(
         })
       : buildCadenceProgram(source, 0);
   const segments = createSegmentWindow(program.timeline);
-  const lastSegment = segments.getSegmentAt(stopSec);
-  const totals = segments.getTotalsAt(stopSec);
-  const endReason = lastSegment.segmentType === 'end' ? 'finished' : stopReason;
+  const hasEnded = segments.getSegmentAt(stopSec).segmentType === 'end';
+  const endReason = hasEnded ? 'finished' : stopReason;
   return {
-    tool: program.tool,
-    mode: source.mode,
-    activeSec: roundWithTolerance(totals.activeSec),
-    avgRate: Math.round((totals.workRateSec / totals.workSec) * 10) / 10,
-    peakRate: totals.peakRate,
-    beats: totals.beatCount,
-    steps:
-      program.tool === 'cadence' ? roundWithTolerance(totals.stepCount) : null,
-    completed:
-      endReason === 'finished' ||
-      (endReason === 'stopped' && stopSec >= lastSegment.completionSec),
-    endReason,
+    ...summarizeSession(program, segments, stopSec, endReason),
     configSnapshot: JSON.stringify({
       ...source,
       id: CURRENT_RECORD_ID,

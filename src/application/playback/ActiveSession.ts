@@ -1,12 +1,11 @@
+import { max } from 'date-fns/max';
+
 import { toLocalDate } from '@/domain/history/localDate';
 import type { EndReason, Session } from '@/domain/history/session';
+import { summarizeSession } from '@/domain/history/summarizeSession';
 import type { PlaybackPosition } from '@/domain/timeline/playbackPosition';
 import { getPositionAt } from '@/domain/timeline/program';
-import {
-  floorWithTolerance,
-  roundWithTolerance,
-  TOLERANCE,
-} from '@/domain/timeline/rounding';
+import { floorWithTolerance } from '@/domain/timeline/rounding';
 import type { Segment } from '@/domain/timeline/segment';
 import type { PauseCause } from '@/stores/playbackStore';
 
@@ -81,31 +80,16 @@ export class ActiveSession {
   buildRecord(endReason: EndReason): Session {
     const { program, segments } = this.player;
     const positionSec = this.player.getPositionSec();
-    const totals = segments.getTotalsAt(positionSec);
-    const { completionSec } = segments.getSegmentAt(positionSec);
-    const avgRate =
-      totals.workSec > 0 ? totals.workRateSec / totals.workSec : 0;
-    const endedAt =
-      this.pause?.date ?? this.dependencies.services.clock.getDate();
-    return {
-      ...this.identity,
-      tool: program.tool,
-      mode: program.source.mode,
-      endedAt: endedAt.toISOString(),
-      activeSec: floorWithTolerance(totals.activeSec),
-      avgRate: Math.round(avgRate * 1000) / 1000,
-      peakRate: totals.peakRate,
-      beats: totals.beatCount,
-      steps:
-        program.tool === 'cadence'
-          ? roundWithTolerance(totals.stepCount)
-          : null,
-      completed:
-        endReason === 'finished' ||
-        (endReason === 'stopped' && positionSec + TOLERANCE >= completionSec),
-      endReason,
-      configSnapshot: JSON.stringify(program.source),
-    };
+    const result = summarizeSession(program, segments, positionSec, endReason);
+    const endedAt = this.getEndDate(result.activeSec).toISOString();
+    return { ...this.identity, ...result, endedAt };
+  }
+
+  /** At least `activeSec` after the start, because the wall clock can be set back during a session. */
+  private getEndDate(activeSec: number): Date {
+    const date = this.pause?.date ?? this.dependencies.services.clock.getDate();
+    const earliestMs = Date.parse(this.identity.startedAt) + activeSec * 1000;
+    return max([date, earliestMs]);
   }
 
   private getHeardSec(): number {

@@ -60,8 +60,9 @@ export function buildCadenceProgram(
   spmOffset: number,
 ): Program {
   const phases = listCadencePhases(plan, spmOffset);
+  const isEndless = sumDurationsSec(phases) === Infinity;
   const soundIds: PlayableSoundId[] = [plan.soundId];
-  if (sumDurationsSec(phases) < Infinity) soundIds.push('finishChime');
+  if (!isEndless) soundIds.push('finishChime');
   if (phases.some(phase => phase.setNumber === 2)) soundIds.push('workChime');
   if (phases.some(phase => phase.phaseType === 'rest')) {
     soundIds.push('restChime', 'restEndTick');
@@ -73,5 +74,6 @@ export function buildCadenceProgram(
     soundIds,
     timeline: buildCadenceTimeline(plan, phases),
     describeSegment: createSegmentDescriber(phases),
+    isCompletedByStop: () => isEndless,
   };
 }

@@ -121,7 +121,6 @@ export function buildCadenceTimeline(
         : Infinity,
       cues: [...listChimes(planned, phase), ...ticks],
       phase,
-      completionSec: phase.endSec === Infinity ? 0 : Infinity,
     };
   }
 

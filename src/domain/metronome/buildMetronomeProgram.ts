@@ -4,6 +4,7 @@ import type { Program } from '@/domain/timeline/program';
 import {
   ceilWithTolerance,
   floorWithTolerance,
+  TOLERANCE,
 } from '@/domain/timeline/rounding';
 import { getBeatAt, locateBeat, type Segment } from '@/domain/timeline/segment';
 
@@ -59,6 +60,26 @@ function describeMode(
   return { nextRate: isSteady ? null : getNextRampBpm(config, rate) };
 }
 
+function isCompletedByStop(
+  config: MetronomeConfig,
+  { rampCompletion }: Segment,
+  timeSec: number,
+): boolean {
+  switch (config.mode) {
+    case 'regular':
+    case 'poly':
+      return config.measureLimit === null;
+    case 'loopFermata':
+      return config.loopRepeats === null;
+    case 'practiceRamp':
+    case 'countdownRamp':
+      return (
+        rampCompletion?.bpm === config.rampEndBpm &&
+        timeSec + TOLERANCE >= rampCompletion.timeSec
+      );
+  }
+}
+
 export function buildMetronomeProgram(
   config: MetronomeConfig,
   options: MetronomeOptions,
@@ -77,5 +98,7 @@ export function buildMetronomeProgram(
       ...describeFermata(segment, timeSec),
       ...describeMode(config, options.ramp, segment),
     }),
+    isCompletedByStop: (segment, timeSec) =>
+      isCompletedByStop(config, segment, timeSec),
   };
 }

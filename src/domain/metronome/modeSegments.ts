@@ -38,9 +38,9 @@ function buildSilence(start: Segment, segmentType: 'fermata' | 'end'): Segment {
 
 function buildSteadySegment(config: MetronomeConfig, start: Segment): Segment {
   const { measureLimit } = config;
-  if (measureLimit === null) return { ...start, completionSec: 0 };
+  if (measureLimit === null) return start;
   if (start.measureIndex >= measureLimit) return buildSilence(start, 'end');
-  return playUntilMeasure({ ...start, completionSec: Infinity }, measureLimit);
+  return playUntilMeasure(start, measureLimit);
 }
 
 /** Begins another step if one is due at `start`. */
@@ -69,16 +69,13 @@ function buildRampSegment(
     const endMeasure = step.phase.startMeasure + config.rampEveryMeasures;
     return ramp.isHeld ? step : playUntilMeasure(step, endMeasure);
   }
-  const measureEndSec = playUntilMeasure(step, step.measureIndex + 1).endSec;
-  return {
-    ...step,
-    completionSec: Math.min(step.completionSec, measureEndSec),
-  };
+  if (step.rampCompletion?.bpm === step.rate) return step;
+  const timeSec = playUntilMeasure(step, step.measureIndex + 1).endSec;
+  return { ...step, rampCompletion: { bpm: step.rate, timeSec } };
 }
 
 function buildLoopSegment(config: MetronomeConfig, start: Segment): Segment {
   const { loopMeasures, loopRepeats, fermataSec } = config;
-  const completionSec = loopRepeats === null ? 0 : Infinity;
   // Only a fermata has an end time.
   const followsFermata = start.phase.endSec !== Infinity;
   const repeat = followsFermata ? beginNextPhase(start) : start;
@@ -90,7 +87,7 @@ function buildLoopSegment(config: MetronomeConfig, start: Segment): Segment {
     return buildSilence(start, 'end');
   }
   if (start.measureIndex < endMeasure) {
-    return playUntilMeasure({ ...repeat, completionSec }, endMeasure);
+    return playUntilMeasure(repeat, endMeasure);
   }
   const { startSec } = start;
   const endSec = startSec + fermataSec;
@@ -98,7 +95,6 @@ function buildLoopSegment(config: MetronomeConfig, start: Segment): Segment {
     ...buildSilence(start, 'fermata'),
     endSec,
     phase: { ...start.phase, startSec, endSec },
-    completionSec,
   };
 }
 

@@ -20,6 +20,8 @@ export type Program = {
     segment: Segment,
     timeSec: number,
   ) => Partial<PlaybackPosition>;
+  /** Whether a session that the user stops at `timeSec` in `segment` is completed. */
+  isCompletedByStop: (segment: Segment, timeSec: number) => boolean;
 };
 
 export function getPositionAt(

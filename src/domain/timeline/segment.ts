@@ -41,8 +41,8 @@ export type Segment = {
   patternEndSec: number;
   cues: readonly Cue[];
   phase: Phase;
-  /** A session that the user stops at or after this time is completed. */
-  completionSec: number;
+  /** The end BPM that a tempo ramp last reached, and when its first measure at that tempo ends. */
+  rampCompletion: { bpm: number; timeSec: number } | null;
 };
 
 /**
@@ -64,7 +64,7 @@ export const BASE_SEGMENT: Segment = {
   patternEndSec: Infinity,
   cues: [],
   phase: { index: 0, startMeasure: 0, startSec: 0, endSec: Infinity },
-  completionSec: Infinity,
+  rampCompletion: null,
 };
 
 export function getBeatAt(segment: Segment, timeSec: number): number {

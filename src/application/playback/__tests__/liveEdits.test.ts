@@ -132,3 +132,35 @@ it('takes only the sound and the volume of an edited plan', () => {
   expect(app.getClickTimes('clap')).toEqual([1.5, 2]);
   expect(app.clickEngine.volume).toBe(1);
 });
+
+it('keeps a count-in out of the totals across a change of tempo and beat count', () => {
+  const app = playFor(1.3, slowConfig, { countInMeasures: 2 });
+  app.updateMetronome({ ...slowConfig, bpm: 120, beatsPerMeasure: 3 });
+  app.advanceSec(13.2);
+  app.stop();
+  expect(app.getClickTimes('countIn')).toEqual([0, 1, 2, 2.5, 3, 3.5, 4]);
+  expect(app.getSessions()).toMatchObject([{ activeSec: 10, beats: 20 }]);
+});
+
+it('steps down to an end BPM that is set below the playing tempo', () => {
+  const app = playFor(10, SHORT_RAMP_CONFIG);
+  app.updateMetronome({ ...SHORT_RAMP_CONFIG, rampEndBpm: 103 });
+  app.advanceSec(20);
+  expect(app.getPosition()).toMatchObject({ rate: 103, nextRate: null });
+});
+
+it('ends a loop with its phrase when the repeats drop below those played', () => {
+  const loop = buildConfig({ mode: 'loopFermata', loopMeasures: 2 });
+  const app = playFor(8, loop);
+  app.updateMetronome({ ...loop, loopRepeats: 1 });
+  app.advanceSec(10);
+  expect(app.getSessions()).toMatchObject([{ activeSec: 11, beats: 16 }]);
+});
+
+it("keeps a poly layer on the measure's grid when its count changes", () => {
+  const poly = buildConfig({ mode: 'poly', bpm: 60, polyB: 2 });
+  const app = playFor(0.5, poly);
+  app.updateMetronome({ ...poly, polyB: 5 });
+  app.advanceSec(3.6);
+  expect(app.getClickTimes('cowbell')).toEqual([0, 1.6, 2.4, 3.2, 4]);
+});

@@ -2,9 +2,7 @@ import { flushPromises } from '@test/flushPromises';
 import { launchPlayback } from '@test/launchPlayback';
 import {
   buildConfig,
-  buildPlan,
   ONE_MINUTE_PLAN,
-  SHORT_RAMP_CONFIG,
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
 
@@ -32,6 +30,24 @@ describe('saving', () => {
         startedAt: new Date(2027, 0, 13, 23, 59, 30).toISOString(),
         endedAt: new Date(2027, 0, 14, 0, 0, 30).toISOString(),
       },
+    ]);
+  });
+
+  it('ends no earlier than its start plus its duration when the clock is set back', () => {
+    const app = playFor(30);
+    app.clock.setDate(new Date(2027, 0, 12));
+    app.stop();
+    expect(app.getSessions()).toMatchObject([
+      { activeSec: 30, endedAt: new Date(2027, 0, 13, 9, 0, 30).toISOString() },
+    ]);
+  });
+
+  it('keeps its duration and its day when the clock is set forward', () => {
+    const app = playFor(30);
+    app.clock.setDate(new Date(2027, 0, 15));
+    app.stop();
+    expect(app.getSessions()).toMatchObject([
+      { activeSec: 30, localDate: '2027-01-13' },
     ]);
   });
 
@@ -69,39 +85,6 @@ describe('saving', () => {
       lastEndedSession: null,
     });
     expect(app.clickEngine.hasAudioFocus).toBe(false);
-  });
-});
-
-describe('completed, after Stop', () => {
-  it.each([
-    ['Regular', 10, {}, true],
-    [
-      'an endless loop in its fermata',
-      9,
-      { mode: 'loopFermata', loopRepeats: null },
-      true,
-    ],
-    ['a finite loop', 10, { mode: 'loopFermata' }, false],
-    ['"Stop after"', 10, { measureLimit: 8 }, false],
-    ['a ramp', 11.553, SHORT_RAMP_CONFIG, false],
-    ['a ramp', 11.554, SHORT_RAMP_CONFIG, true],
-  ] as const)('%s at %d s', (_name, timeSec, fields, completed) => {
-    const app = playFor(timeSec, fields);
-    app.stop();
-    expect(app.getSessions()).toMatchObject([
-      { completed, endReason: 'stopped' },
-    ]);
-  });
-
-  it.each([
-    ['a regular run', buildPlan(), true],
-    ['a timed run', ONE_MINUTE_PLAN, false],
-  ])('%s', (_name, plan, completed) => {
-    const app = runFor(59, plan);
-    app.stop();
-    expect(app.getSessions()).toMatchObject([
-      { completed, endReason: 'stopped' },
-    ]);
   });
 });
 
@@ -244,39 +227,6 @@ describe('one engine', () => {
     app.advanceSec(100);
     expect(app.getPosition().beatCount).toBe(200);
   });
-});
-
-describe('automatic end', () => {
-  it('saves at once and lets the finish chime play out', () => {
-    const app = runFor(61.1, ONE_MINUTE_PLAN);
-    expect(app.getState()).toMatchObject({
-      status: 'idle',
-      lastEndedSession: {
-        tool: 'cadence',
-        endReason: 'finished',
-        saveResult: 'saved',
-      },
-    });
-    expect(app.clickEngine.isRunning).toBe(true);
-  });
-
-  it('then releases the audio focus and hides the notification', () => {
-    const app = runFor(61.6, ONE_MINUTE_PLAN);
-    expect(app.clickEngine.hasAudioFocus).toBe(false);
-    expect(app.playbackNotification.content).toBeNull();
-  });
-
-  it.each(['stop', 'pause'] as const)(
-    'wins over a %s that comes before the next chunk event',
-    command => {
-      const app = playFor(6.19, { bpm: 78, measureLimit: 2 });
-      app[command]();
-      expect(app.getState().status).toBe('idle');
-      expect(app.getSessions()).toMatchObject([
-        { endReason: 'finished', beats: 8 },
-      ]);
-    },
-  );
 });
 
 describe('the sessionSaved notice', () => {
