@@ -3,6 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import { createI18n } from '@/i18n/createI18n';
 import type { Preset } from '@/domain/preset';
 import type { Services } from '@/services/Services';
+import { selectSession } from '@/stores/historyStore';
 import { createNoticeStore, type NoticeStore } from '@/stores/noticeStore';
 import {
   createPlaybackStore,
@@ -42,8 +43,14 @@ function createApplication(services: Services): Application {
   const noticeStore = createNoticeStore();
   const playbackStore = createPlaybackStore();
   const userData = createUserData({ services, noticeStore });
-  const { settings, metronomeConfigs, cadencePlans, sessionRecorder, backup } =
-    userData;
+  const {
+    settings,
+    metronomeConfigs,
+    cadencePlans,
+    history,
+    sessionRecorder,
+    backup,
+  } = userData;
   const playback = createPlaybackController({
     services,
     playbackStore,
@@ -63,6 +70,14 @@ function createApplication(services: Services): Application {
 
   const stopMetronome = (): void => {
     if (playbackStore.getState().tool === 'metronome') playback.stop();
+  };
+
+  /** True while the session is paused and has not played past its record in History. */
+  const isPausedAtRecord = (sessionId: string): boolean => {
+    const { status, position, sessionId: activeId } = playbackStore.getState();
+    if (status !== 'paused' || activeId !== sessionId) return false;
+    const record = selectSession(history.getStore().getState(), sessionId);
+    return record !== undefined && record.activeSec >= position.elapsedSec;
   };
 
   return {
@@ -90,6 +105,16 @@ function createApplication(services: Services): Application {
       loadSnapshot: snapshot => {
         stopMetronome();
         return metronomeConfigs.loadSnapshot(snapshot);
+      },
+    },
+    history: {
+      ...history,
+      // Stop and Resume would save the deleted record again.
+      deleteSession: sessionId => {
+        const shouldEndPlayback = isPausedAtRecord(sessionId);
+        const isDeleted = history.deleteSession(sessionId);
+        if (isDeleted && shouldEndPlayback) playback.stopWithoutSaving();
+        return isDeleted;
       },
     },
     backup: {

@@ -59,7 +59,7 @@ export type PlaybackController = {
   resume: () => void;
   /** Saves the session and sets the store's `lastEndedSession`. */
   stop: () => void;
-  /** For "Delete all data": writes nothing and forgets the last session. */
+  /** For a deletion: writes nothing and forgets the last session. */
   stopWithoutSaving: () => void;
   /** Ends the current set or rest, if the position's `canSkip` is true. */
   skipPhase: () => void;
