@@ -37,11 +37,14 @@ export function createMetronomeCommands(
     countInMeasures: 0,
     ramp: UNCONTROLLED_RAMP,
   };
-  /** The preset that `rampReachedBpm` belongs to. */
-  let reachedPresetId: string | null = null;
+  /** The latest configuration received. It differs from the playing one after an invalid edit. */
+  let currentConfig: MetronomeConfig | null = null;
+  /** The configuration that `rampReachedBpm` was reached with. */
+  let reachedConfig: MetronomeConfig | null = null;
 
   function start(config: MetronomeConfig, ramp: RampControl): void {
     if (!isPlayable(config)) return;
+    currentConfig = config;
     const startOptions = {
       countInMeasures: getSettings().countInMeasures,
       ramp,
@@ -51,11 +54,14 @@ export function createMetronomeCommands(
     if (isStarted) options = startOptions;
   }
 
-  function getReachedBpm(config: MetronomeConfig): number | null {
-    const { rampReachedBpm: bpm } = playbackStore.getState();
+  function getReachedBpm(
+    config: MetronomeConfig,
+    bpm = playbackStore.getState().rampReachedBpm,
+  ): number | null {
     const isSameRamp =
       bpm !== null &&
-      config.presetId === reachedPresetId &&
+      config.mode === reachedConfig?.mode &&
+      config.presetId === reachedConfig.presetId &&
       canContinueRampFrom(config, bpm);
     return isSameRamp ? bpm : null;
   }
@@ -67,10 +73,12 @@ export function createMetronomeCommands(
   }
 
   function updateMetronome(edited: MetronomeConfig): void {
+    currentConfig = edited;
     const playing = playbackStore.getState().config;
     if (playing?.mode === edited.mode) {
+      // The session keeps the name of a preset that is deleted while it plays.
       const config = isPlayable(edited)
-        ? { ...edited, name: playing.name }
+        ? { ...edited, name: edited.name ?? playing.name }
         : { ...playing, volume: edited.volume };
       machine.replaceProgram(buildMetronomeProgram(config, options), {
         config,
@@ -104,9 +112,10 @@ export function createMetronomeCommands(
 
   playbackStore.subscribe(({ lastEndedSession }, { config, position }) => {
     const hasJustEnded = lastEndedSession !== null && config !== null;
-    if (!hasJustEnded || !canContinueRampFrom(config, position.rate)) return;
-    reachedPresetId = config.presetId;
-    playbackStore.setState({ rampReachedBpm: position.rate });
+    if (!hasJustEnded || !currentConfig) return;
+    reachedConfig = config;
+    const rampReachedBpm = getReachedBpm(currentConfig, position.rate);
+    if (rampReachedBpm !== null) playbackStore.setState({ rampReachedBpm });
   });
 
   return {

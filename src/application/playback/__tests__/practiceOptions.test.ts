@@ -147,6 +147,13 @@ describe('continuing a ramp', () => {
     expect(app.getPosition().rate).toBe(110);
   });
 
+  it('is not offered after Stop while the edited ramp is invalid', () => {
+    const app = playFor(6, SHORT_RAMP_CONFIG);
+    app.updateMetronome({ ...SHORT_RAMP_CONFIG, rampEndBpm: 90 });
+    app.stop();
+    expect(app.getState().rampReachedBpm).toBeNull();
+  });
+
   it('is not offered from the start BPM', () => {
     expect(stopRampAt(2).getState().rampReachedBpm).toBeNull();
   });
@@ -155,6 +162,7 @@ describe('continuing a ramp', () => {
     [{ soundId: 'bell' }, 105],
     [{ rampStartBpm: 106 }, null],
     [{ mode: 'regular' }, null],
+    [{ mode: 'countdownRamp', rampStartBpm: 110, rampEndBpm: 100 }, null],
     [{ presetId: 'another-preset' }, null],
   ] as const)('after the edit %j offers %s', (edit, expectedBpm) => {
     const app = stopRampAt(6);
