@@ -1,3 +1,5 @@
+import { max } from 'date-fns/max';
+
 import type { WorkflowContext } from '@/application/WorkflowContext';
 import {
   reflectionInputSchema,
@@ -39,9 +41,12 @@ export function createHistoryWorkflow(
         id: services.generateId(),
         sessionId,
         createdAt: now,
+        updatedAt: now,
       };
+      // An import keeps the later `updatedAt`, so a clock that was set back must not lower it.
+      const updatedAt = max([existing.updatedAt, now]).toISOString();
       return repository.attemptWrite(() => {
-        reflections.upsert({ ...existing, ...fields, updatedAt: now });
+        reflections.upsert({ ...existing, ...fields, updatedAt });
         repository.awardBadges();
       });
     },

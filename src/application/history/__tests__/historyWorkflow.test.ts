@@ -53,6 +53,19 @@ describe('saveReflection', () => {
     ]);
   });
 
+  it('does not move `updatedAt` back with the clock', () => {
+    const reflection = buildReflection(session);
+    const app = launchWithSession({ reflections: [reflection] });
+    app.clock.setDate(new Date(2026, 0, 1));
+
+    app.history.saveReflection(session.id, { ...input, mood: 2 });
+
+    expect(selectReflection(app.getHistory(), session.id)).toMatchObject({
+      mood: 2,
+      updatedAt: reflection.updatedAt,
+    });
+  });
+
   it('restores a note of emoji that fills the field', () => {
     const app = launchWithSession();
     const note = '🥁'.repeat(MAX_NOTE_LENGTH / 2);
