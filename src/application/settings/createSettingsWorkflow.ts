@@ -10,7 +10,8 @@ export type SettingsWorkflow = {
   store: SettingsStore;
   /**
    * A `defaultSoundId` in `patch` also becomes both tools' current sound.
-   * A failed write changes nothing, publishes `writeFailed` and returns false.
+   * A failed write publishes `writeFailed`, returns false and changes no preference.
+   * It keeps `lastTapTimes` in memory, so that Tap Tempo still works.
    */
   updateSettings: (patch: Partial<AppSettings>) => boolean;
 };
@@ -25,8 +26,11 @@ export function createSettingsWorkflow(
   return {
     store: repository.store,
     updateSettings: patch => {
-      if (!attemptWrite(noticeStore, () => repository.write(patch)))
+      if (!attemptWrite(noticeStore, () => repository.write(patch))) {
+        const { lastTapTimes } = patch;
+        if (lastTapTimes) repository.store.setState({ lastTapTimes });
         return false;
+      }
       const soundId = patch.defaultSoundId;
       if (soundId)
         toolWorkflows.forEach(tool => tool.updateCurrent({ soundId }));

@@ -77,3 +77,12 @@ it('keeps an unknown setting', () => {
     flash: true,
   });
 });
+
+it('keeps the tap times in memory when the write fails, so that Tap Tempo still works', () => {
+  const app = launchUserData();
+  app.storage.shouldFailWrite = () => true;
+
+  app.settings.updateSettings({ lastTapTimes: [0, 500] });
+
+  expect(app.settings.store.getState().lastTapTimes).toEqual([0, 500]);
+});
