@@ -39,5 +39,3 @@ export function createTestServices({
     generateId: () => `id-${++generatedIdCount}`,
   } satisfies Services;
 }
-
-export type TestServices = ReturnType<typeof createTestServices>;

@@ -6,6 +6,7 @@ import {
   type PatternClick,
 } from '@/domain/timeline/clickPattern';
 
+import { resizeAccents } from './accentEditing';
 import { getLayerBSoundId } from './getLayerBSoundId';
 import type { AccentLevel, MetronomeConfig } from './metronomeConfig';
 
@@ -32,12 +33,9 @@ function getBeatPitch(level: AccentLevel, beatInMeasure: number): ClickPitch {
 }
 
 function buildAccentClicks(config: MetronomeConfig): MeasureClicks {
-  const { beatsPerMeasure, accents, soundId } = config;
+  const { beatsPerMeasure, soundId } = config;
   const subdivisionOffsets = listSubdivisionOffsets(config);
-  const beatLevels = Array.from(
-    { length: beatsPerMeasure },
-    (_, beat) => accents[beat] ?? 'normal',
-  );
+  const beatLevels = resizeAccents(config);
   const clicks = beatLevels.flatMap((level, beat): PatternClick[] => {
     if (level === 'mute') return [];
     return [0, ...subdivisionOffsets].map(offset => ({
