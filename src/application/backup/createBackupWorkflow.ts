@@ -39,7 +39,7 @@ export function createBackupWorkflow(
 ): BackupWorkflow {
   const { settings, configs, plans, history } = repositories;
 
-  /** Reads the stores, not the database, so that an export also rescues what could not be stored. */
+  /** Reads the stores, not the database, so that an export includes the records whose write failed. */
   function collectExportData(): ExportData {
     const { sessions, unsavedSessions, reflections, badges } = history
       .getStore()

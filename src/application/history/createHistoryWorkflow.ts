@@ -54,7 +54,7 @@ export function createHistoryWorkflow(
     deleteReflection: sessionId =>
       repository.attemptWrite(() => reflections.remove(sessionId)),
 
-    // A checkpoint would bring the session back, so it goes first. The reflection goes last,
+    // A checkpoint would restore the session, so it is deleted first. The reflection is deleted last,
     // so that no session that stays has lost its reflection.
     deleteSession: sessionId =>
       repository.attemptWrite(() => {

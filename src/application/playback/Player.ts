@@ -53,7 +53,7 @@ export class Player {
   }
 
   play(): void {
-    this.startOutput().catch(() => this.fail());
+    this.startOutput().catch(() => this.handleFailure());
   }
 
   /** Restarts the output if it plays with another "Play over other audio" setting. */
@@ -148,7 +148,7 @@ export class Player {
       this.scheduleFrom(this.getPositionSec());
     } catch (error) {
       console.error('Rewriting the queued audio failed', error);
-      this.fail();
+      this.handleFailure();
     }
   }
 
@@ -164,7 +164,7 @@ export class Player {
     this.engine.commitClicks(untilSec);
   }
 
-  private fail(): void {
+  private handleFailure(): void {
     this.pause();
     this.onFailure();
   }

@@ -7,10 +7,10 @@ import {
   TWO_SET_PLAN,
 } from '@test/playbackFixtures';
 
-import { playFor, runFor } from './playbackSetup';
+import { playCadenceFor, playMetronomeFor } from './playbackSetup';
 
 function runInBackground(plan = SIX_SET_PLAN) {
-  const app = runFor(0, plan);
+  const app = playCadenceFor(0, plan);
   app.appLifecycle.setActive(false);
   return app;
 }
@@ -57,7 +57,7 @@ describe('the store', () => {
   });
 
   it('is not written by a frame that changes nothing', () => {
-    const app = playFor(0.1);
+    const app = playMetronomeFor(0.1);
     const listener = jest.fn();
     app.playbackStore.subscribe(listener);
     app.advanceFramesSec(0.3);
@@ -93,14 +93,16 @@ describe('the media notification', () => {
     [{ mode: 'poly' }, 'Poly Rhythm'],
     [{ name: 'Etude {{rate}} <1>' }, 'Etude {{rate}} <1>'],
   ] as const)('for %j has the title %s', (fields, title) => {
-    expect(playFor(0, fields).playbackNotification.content).toMatchObject({
+    expect(
+      playMetronomeFor(0, fields).playbackNotification.content,
+    ).toMatchObject({
       title,
       subtitle: '120 BPM',
     });
   });
 
   it('stays through a pause', () => {
-    const app = playFor(1);
+    const app = playMetronomeFor(1);
     app.pause();
     expect(app.playbackNotification.content).toMatchObject({
       subtitle: 'Paused · 120 BPM',
@@ -143,7 +145,7 @@ describe('local notifications', () => {
   });
 
   it('are not posted in the foreground', () => {
-    const app = runFor(10, ONE_MINUTE_PLAN);
+    const app = playCadenceFor(10, ONE_MINUTE_PLAN);
     app.clickEngine.emitInterruption('focusLoss');
     expect(app.localNotifications.content).toBeNull();
   });
@@ -158,7 +160,7 @@ describe('the notification permission', () => {
   });
 
   it('is requested at the first Start only', async () => {
-    const app = playFor(1);
+    const app = playMetronomeFor(1);
     await flushPromises();
     app.startCadence(ONE_MINUTE_PLAN);
     expect(app.localNotifications.permissionRequestCount).toBe(1);
@@ -183,7 +185,7 @@ describe('the notification permission', () => {
 
 describe('settings during a session', () => {
   it('keep the screen awake only while playing', () => {
-    const app = playFor(1);
+    const app = playMetronomeFor(1);
     expect(app.keepAwake.isEnabled).toBe(true);
 
     app.pause();
@@ -191,13 +193,13 @@ describe('settings during a session', () => {
   });
 
   it('release the screen at once', () => {
-    const app = playFor(1);
+    const app = playMetronomeFor(1);
     app.updateSettings({ keepAwake: false });
     expect(app.keepAwake.isEnabled).toBe(false);
   });
 
   it('restart the output to play over other audio, and lose no click', () => {
-    const app = playFor(1);
+    const app = playMetronomeFor(1);
     app.updateSettings({ mixWithOtherAudio: true });
     app.advanceSec(1);
     expect(app.clickEngine.lastStartOptions).toEqual({

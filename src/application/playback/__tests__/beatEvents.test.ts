@@ -5,14 +5,18 @@ import { ONE_MINUTE_PLAN } from '@test/playbackFixtures';
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
 import type { AppSettings } from '@/domain/settings/appSettings';
 
-import { playFor, runFor } from './playbackSetup';
+import { playCadenceFor, playMetronomeFor } from './playbackSetup';
 
 function playFramesFor(
   durationSec: number,
   fields: Partial<MetronomeConfig> = {},
   settings: Partial<AppSettings> = {},
 ) {
-  const app = playFor(0, fields, { flash: true, vibrate: true, ...settings });
+  const app = playMetronomeFor(0, fields, {
+    flash: true,
+    vibrate: true,
+    ...settings,
+  });
   app.advanceFramesSec(durationSec);
   return app;
 }
@@ -111,7 +115,7 @@ describe('vibration', () => {
   });
 
   it('follows the steps of a run', () => {
-    const app = runFor(0, ONE_MINUTE_PLAN, { vibrate: true });
+    const app = playCadenceFor(0, ONE_MINUTE_PLAN, { vibrate: true });
     app.advanceFramesSec(1);
     expect(app.haptics.beats).toHaveLength(3);
   });
@@ -121,14 +125,14 @@ describe('vibration', () => {
   });
 
   it('is off in the background', () => {
-    const app = playFor(0, {}, { vibrate: true });
+    const app = playMetronomeFor(0, {}, { vibrate: true });
     app.appLifecycle.setActive(false);
     app.advanceFramesSec(1);
     expect(app.haptics.beats).toEqual([]);
   });
 
   it('skips a stale beat, as does the flash', () => {
-    const app = playFor(10.3, {}, { vibrate: true, flash: true });
+    const app = playMetronomeFor(10.3, {}, { vibrate: true, flash: true });
     app.updatePosition();
     expect(app.haptics.beats).toEqual([]);
     expect(app.beatEvents).toMatchObject([{ shouldFlash: false }]);
@@ -153,7 +157,7 @@ describe('an audio delay of 200 ms', () => {
 
   it('does not change the totals', () => {
     expect(
-      runFor(61, ONE_MINUTE_PLAN, { audioDelayMs: 200 }).getSessions(),
+      playCadenceFor(61, ONE_MINUTE_PLAN, { audioDelayMs: 200 }).getSessions(),
     ).toMatchObject([{ activeSec: 60, steps: 170 }]);
   });
 });
@@ -183,14 +187,14 @@ describe('the calibration beat', () => {
   });
 
   it('leaves a playing session alone', () => {
-    const app = calibrateFor(1, playFor(1));
+    const app = calibrateFor(1, playMetronomeFor(1));
     app.stopCalibration();
     app.advanceSec(1);
     expect(app.getPosition().beatCount).toBe(6);
   });
 
   it('yields to a paused session that resumes', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     app.pause();
     calibrateFor(3, app).resume();
     app.advanceSec(1);

@@ -6,7 +6,7 @@ import {
   TWO_SET_PLAN,
 } from '@test/playbackFixtures';
 
-import { runFor } from './playbackSetup';
+import { playCadenceFor } from './playbackSetup';
 
 describe('totals', () => {
   it.each([
@@ -36,14 +36,14 @@ describe('totals', () => {
       { activeSec: 360, steps: 984, avgRate: 164, peakRate: 170 },
     ],
   ])('ends %s by itself with its exact totals', (_name, plan, expected) => {
-    const app = runFor(expected.activeSec, plan);
+    const app = playCadenceFor(expected.activeSec, plan);
     expect(app.getSessions()).toMatchObject([
       { ...expected, completed: true, endReason: 'finished' },
     ]);
   });
 
   it('rounds the steps of 50 sets once', () => {
-    const app = runFor(1500, {
+    const app = playCadenceFor(1500, {
       ...SIX_SET_PLAN,
       setCount: 50,
       workSec: 30,
@@ -55,7 +55,7 @@ describe('totals', () => {
   });
 
   it('reports the peak that was played, not the planned one', () => {
-    const app = runFor(20, TWO_SET_PLAN);
+    const app = playCadenceFor(20, TWO_SET_PLAN);
     app.stop();
     expect(app.getSessions()[0]!.peakRate).toBe(160);
   });
@@ -63,13 +63,15 @@ describe('totals', () => {
 
 describe('rate changes', () => {
   it('plays the 81st of 168 clicks on the boundary between two sets', () => {
-    const clickTimes = runFor(62, TWO_SET_PLAN).getClickTimes('woodblock');
+    const clickTimes = playCadenceFor(62, TWO_SET_PLAN).getClickTimes(
+      'woodblock',
+    );
     expect(clickTimes).toHaveLength(168);
     expect(clickTimes[80]).toBe(30);
   });
 
   it('changes a ramp by 1 SPM at 15, 45 ... 345 s', () => {
-    const app = runFor(0, CADENCE_RAMP_PLAN);
+    const app = playCadenceFor(0, CADENCE_RAMP_PLAN);
     const changeTimesSec: number[] = [];
     app.playbackStore.subscribe(({ position }, previous) => {
       if (position.rate === previous.position.rate + 1)
@@ -82,7 +84,8 @@ describe('rate changes', () => {
   });
 
   it("has no interval in a ramp shorter than the fastest rate's", () => {
-    const clicks = runFor(360, CADENCE_RAMP_PLAN).clickEngine.playedClicks;
+    const clicks = playCadenceFor(360, CADENCE_RAMP_PLAN).clickEngine
+      .playedClicks;
     const intervalsSec = clicks
       .slice(1)
       .map((click, index) => click.timeSec - clicks[index]!.timeSec);
@@ -90,33 +93,37 @@ describe('rate changes', () => {
   });
 
   it('puts the first click after a rest on the boundary', () => {
-    const app = runFor(11.1, { ...SIX_SET_PLAN, workSec: 7, restSec: 4 });
+    const app = playCadenceFor(11.1, {
+      ...SIX_SET_PLAN,
+      workSec: 7,
+      restSec: 4,
+    });
     expect(app.getClickTimes('woodblock').slice(-2)).toEqual([6.951, 11]);
   });
 
   const cuedPlan = { ...SIX_SET_PLAN, targetSpm: 120, workSec: 5, restSec: 2 };
 
   it('drops a cue click less than one work interval before the set', () => {
-    const app = runFor(7.1, { ...cuedPlan, restCueSpm: 100 });
+    const app = playCadenceFor(7.1, { ...cuedPlan, restCueSpm: 100 });
     expect(app.getClickTimes('woodblock').slice(10)).toEqual([5, 5.6, 6.2, 7]);
   });
 
   it('keeps a cue click exactly one work interval before the set', () => {
-    const app = runFor(7.1, { ...cuedPlan, restCueSpm: 80 });
+    const app = playCadenceFor(7.1, { ...cuedPlan, restCueSpm: 80 });
     expect(app.getClickTimes('woodblock').slice(10)).toEqual([5, 5.75, 6.5, 7]);
   });
 });
 
 describe('chimes', () => {
   it('falls into rest, rises into work and is absent at time 0', () => {
-    const app = runFor(1532, SIX_SET_PLAN);
+    const app = playCadenceFor(1532, SIX_SET_PLAN);
     expect(app.getClickTimes('restChime')).toEqual([180, 450, 720, 990, 1260]);
     expect(app.getClickTimes('workChime')).toEqual([270, 540, 810, 1080, 1350]);
     expect(app.getClickTimes('finishChime')).toEqual([1530]);
   });
 
   it('plays once per boundary without rests', () => {
-    const app = runFor(182, {
+    const app = playCadenceFor(182, {
       ...SIX_SET_PLAN,
       setCount: 3,
       workSec: 60,
@@ -127,15 +134,15 @@ describe('chimes', () => {
   });
 
   it('does not mark the steps of a ramp', () => {
-    expect(runFor(100, CADENCE_RAMP_PLAN).getClickTimes('workChime')).toEqual(
-      [],
-    );
+    expect(
+      playCadenceFor(100, CADENCE_RAMP_PLAN).getClickTimes('workChime'),
+    ).toEqual([]);
   });
 });
 
 describe('position', () => {
   it('describes a set', () => {
-    expect(runFor(648.5, SIX_SET_PLAN).getPosition()).toMatchObject({
+    expect(playCadenceFor(648.5, SIX_SET_PLAN).getPosition()).toMatchObject({
       segmentType: 'work',
       rate: 164,
       elapsedSec: 648,
@@ -151,7 +158,7 @@ describe('position', () => {
   });
 
   it('describes a rest', () => {
-    expect(runFor(768, SIX_SET_PLAN).getPosition()).toMatchObject({
+    expect(playCadenceFor(768, SIX_SET_PLAN).getPosition()).toMatchObject({
       segmentType: 'rest',
       rate: 0,
       phaseRemainingSec: 42,
@@ -161,7 +168,7 @@ describe('position', () => {
   });
 
   it('has no remaining time and no sets in a regular run', () => {
-    expect(runFor(10, buildPlan()).getPosition()).toMatchObject({
+    expect(playCadenceFor(10, buildPlan()).getPosition()).toMatchObject({
       remainingSec: null,
       phaseRemainingSec: null,
       setNumber: null,
@@ -172,7 +179,7 @@ describe('position', () => {
 
 describe('skip', () => {
   it('counts nothing for the skipped time', () => {
-    const app = runFor(330, SIX_SET_PLAN);
+    const app = playCadenceFor(330, SIX_SET_PLAN);
     app.skipPhase();
     app.advanceSec(1200);
     expect(app.getSessions()).toMatchObject([
@@ -181,7 +188,7 @@ describe('skip', () => {
   });
 
   it("moves to the next phase's offset in the profile", () => {
-    const app = runFor(330, SIX_SET_PLAN);
+    const app = playCadenceFor(330, SIX_SET_PLAN);
     app.skipPhase();
     expect(app.getState().position).toMatchObject({
       segmentType: 'rest',
@@ -192,7 +199,7 @@ describe('skip', () => {
   });
 
   it('starts the next set with its chime and a click', () => {
-    const app = runFor(200.25, SIX_SET_PLAN);
+    const app = playCadenceFor(200.25, SIX_SET_PLAN);
     app.skipPhase();
     app.advanceSec(0.1);
     expect(app.getClickTimes('workChime')).toEqual([200.25]);
@@ -200,7 +207,7 @@ describe('skip', () => {
   });
 
   it('skips several phases while paused and stays paused', () => {
-    const app = runFor(10, SIX_SET_PLAN);
+    const app = playCadenceFor(10, SIX_SET_PLAN);
     app.pause();
     app.skipPhase();
     app.skipPhase();
@@ -211,7 +218,7 @@ describe('skip', () => {
   });
 
   it('does nothing in the last set', () => {
-    const app = runFor(40, TWO_SET_PLAN);
+    const app = playCadenceFor(40, TWO_SET_PLAN);
     app.skipPhase();
     expect(app.getPosition()).toMatchObject({
       isLastPhase: true,
@@ -220,7 +227,7 @@ describe('skip', () => {
   });
 
   it('does nothing in a mode without sets', () => {
-    const app = runFor(5, CADENCE_RAMP_PLAN);
+    const app = playCadenceFor(5, CADENCE_RAMP_PLAN);
     app.skipPhase();
     expect(app.getPosition().remainingSec).toBe(355);
   });

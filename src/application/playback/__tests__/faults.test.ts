@@ -1,7 +1,7 @@
 import type { LaunchedPlayback } from '@test/launchPlayback';
 import { SIX_SET_PLAN } from '@test/playbackFixtures';
 
-import { runFor } from './playbackSetup';
+import { playCadenceFor } from './playbackSetup';
 
 /** Work until 30 s, rest until 50 s, work until 80 s. */
 const plan = { ...SIX_SET_PLAN, setCount: 2, workSec: 30, restSec: 20 };
@@ -27,7 +27,7 @@ const faults: Record<string, (app: LaunchedPlayback) => void> = {
 
 describe.each(states)('during $stateName', ({ playedSec, isPaused }) => {
   function injectFault(faultName: string) {
-    const app = runFor(playedSec, plan);
+    const app = playCadenceFor(playedSec, plan);
     if (isPaused) app.pause();
     faults[faultName]!(app);
     return app;
@@ -65,14 +65,14 @@ describe.each(states)('during $stateName', ({ playedSec, isPaused }) => {
 });
 
 it('keeps playing while every checkpoint fails', () => {
-  const app = runFor(0, plan);
+  const app = playCadenceFor(0, plan);
   app.storage.shouldFailWrite = () => true;
   app.advanceSec(79.9);
   expect(app.getClickTimes('woodblock')).toHaveLength(164);
 });
 
 it('recovers a run whose save fails at the automatic end', () => {
-  const app = runFor(79, plan);
+  const app = playCadenceFor(79, plan);
   app.storage.shouldFailWrite = () => true;
   app.advanceSec(3);
   expect(app.getState().lastEndedSession?.saveResult).toBe('failed');
@@ -81,7 +81,7 @@ it('recovers a run whose save fails at the automatic end', () => {
 
 it('pauses and saves when a rewrite of the queue throws', () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const app = runFor(12, plan);
+  const app = playCadenceFor(12, plan);
   app.clickEngine.cancelClicksFrom = () => {
     throw new Error('Injected failure');
   };

@@ -3,11 +3,11 @@ import { buildConfig, SHORT_RAMP_CONFIG } from '@test/playbackFixtures';
 
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
 
-import { playFor } from './playbackSetup';
+import { playMetronomeFor } from './playbackSetup';
 
 describe('Regular', () => {
   it('plays 10,380 beats in one hour at 173 BPM and the next at 3600 s', () => {
-    const app = playFor(3600, { bpm: 173 });
+    const app = playMetronomeFor(3600, { bpm: 173 });
     expect(app.getPosition().beatCount).toBe(10_380);
 
     app.advanceSec(0.1);
@@ -15,12 +15,12 @@ describe('Regular', () => {
   });
 
   it('plays 100,080 sixteenths in one hour at 417 BPM', () => {
-    const app = playFor(3600, { bpm: 417, subdivision: 'sixteenth' });
+    const app = playMetronomeFor(3600, { bpm: 417, subdivision: 'sixteenth' });
     expect(app.clickEngine.playedClicks).toHaveLength(100_080);
   });
 
   it('plays 30 clicks and counts 10 beats in 10 s of triplets at 60 BPM', () => {
-    const app = playFor(10, { bpm: 60, subdivision: 'triplet' });
+    const app = playMetronomeFor(10, { bpm: 60, subdivision: 'triplet' });
     expect(app.getClickTimes()).toHaveLength(30);
     expect(app.getPosition()).toMatchObject({
       beatCount: 10,
@@ -30,7 +30,7 @@ describe('Regular', () => {
   });
 
   it('silences a muted beat with its subdivisions and still counts it', () => {
-    const app = playFor(2, {
+    const app = playMetronomeFor(2, {
       subdivision: 'eighth',
       accents: ['accent', 'mute', 'normal', 'normal'],
     });
@@ -39,7 +39,9 @@ describe('Regular', () => {
   });
 
   it('raises the pitch of an accent, and most on beat 1', () => {
-    const app = playFor(2, { accents: ['accent', 'normal', 'accent'] });
+    const app = playMetronomeFor(2, {
+      accents: ['accent', 'normal', 'accent'],
+    });
     expect(app.clickEngine.playedClicks.map(click => click.pitch)).toEqual([
       'downbeat',
       'normal',
@@ -49,7 +51,7 @@ describe('Regular', () => {
   });
 
   it('plays an accent louder than a beat, and a beat louder than a subdivision', () => {
-    const app = playFor(1, { subdivision: 'eighth' });
+    const app = playMetronomeFor(1, { subdivision: 'eighth' });
     const [accent, subdivision, beat] = app.clickEngine.playedClicks;
     expect(accent!.gain).toBeGreaterThan(beat!.gain);
     expect(beat!.gain).toBeGreaterThan(subdivision!.gain);
@@ -58,7 +60,7 @@ describe('Regular', () => {
   it.each(['regular', 'poly'] as const)(
     'ends %s after 8 measures, at 16 s with 32 beats',
     mode => {
-      const app = playFor(15.9, { mode, measureLimit: 8 });
+      const app = playMetronomeFor(15.9, { mode, measureLimit: 8 });
       expect(app.getState().status).toBe('playing');
 
       app.advanceSec(0.1);
@@ -101,12 +103,12 @@ describe('tempo ramps', () => {
     [9.371, 105, 110],
     [9.372, 110, null],
   ])('at %d s plays %d BPM and announces %s', (timeSec, rate, nextRate) => {
-    const app = playFor(timeSec, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(timeSec, SHORT_RAMP_CONFIG);
     expect(app.getPosition()).toMatchObject({ rate, nextRate });
   });
 
   it('does not start a reversed ramp', () => {
-    const app = playFor(1, {
+    const app = playMetronomeFor(1, {
       mode: 'countdownRamp',
       rampStartBpm: 80,
       rampEndBpm: 100,
@@ -125,13 +127,13 @@ describe('Poly Rhythm', () => {
   } as const;
 
   it('spaces each layer evenly and plays both at the start of a cycle', () => {
-    const app = playFor(2.1, threeAgainstTwo);
+    const app = playMetronomeFor(2.1, threeAgainstTwo);
     expect(app.getClickTimes('woodblock')).toEqual([0, 0.667, 1.333, 2]);
     expect(app.getClickTimes('cowbell')).toEqual([0, 1, 2]);
   });
 
   it('counts base beats and ignores accents and subdivision', () => {
-    const app = playFor(10, {
+    const app = playMetronomeFor(10, {
       ...threeAgainstTwo,
       subdivision: 'sixteenth',
       accents: ['mute', 'mute'],
@@ -142,7 +144,10 @@ describe('Poly Rhythm', () => {
   });
 
   it('gives layer B another sound when layer A has its default', () => {
-    const app = playFor(0.1, { ...threeAgainstTwo, soundId: 'cowbell' });
+    const app = playMetronomeFor(0.1, {
+      ...threeAgainstTwo,
+      soundId: 'cowbell',
+    });
     expect(app.clickEngine.playedClicks.map(click => click.soundId)).toEqual([
       'cowbell',
       'woodblock',
@@ -159,20 +164,20 @@ describe('Loop/Fermata', () => {
   } as const;
 
   it('starts the repeats at 0, 7 and 14 s', () => {
-    const clickTimes = playFor(30, loop).getClickTimes();
+    const clickTimes = playMetronomeFor(30, loop).getClickTimes();
     expect(clickTimes.filter((_, index) => index % 8 === 0)).toEqual([
       0, 7, 14,
     ]);
   });
 
   it('ends without a fermata after the last repeat', () => {
-    expect(playFor(18, loop).getSessions()).toMatchObject([
+    expect(playMetronomeFor(18, loop).getSessions()).toMatchObject([
       { activeSec: 18, beats: 24, avgRate: 120, completed: true },
     ]);
   });
 
   it('counts the fermata down and keeps the tempo and counters', () => {
-    expect(playFor(12.5, loop).getPosition()).toMatchObject({
+    expect(playMetronomeFor(12.5, loop).getPosition()).toMatchObject({
       segmentType: 'fermata',
       phaseRemainingSec: 2,
       phaseDurationSec: 3,
@@ -186,7 +191,7 @@ describe('Loop/Fermata', () => {
 
   it('repeats an endless loop past 99 plays', () => {
     expect(
-      playFor(701, { ...loop, loopRepeats: null }).getPosition(),
+      playMetronomeFor(701, { ...loop, loopRepeats: null }).getPosition(),
     ).toMatchObject({ repeatNumber: 101, repeatCount: null });
   });
 });

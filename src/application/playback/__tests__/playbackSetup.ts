@@ -5,7 +5,7 @@ import type { CadencePlan } from '@/domain/cadence/cadencePlan';
 import type { MetronomeConfig } from '@/domain/metronome/metronomeConfig';
 import type { AppSettings } from '@/domain/settings/appSettings';
 
-export function playFor(
+export function playMetronomeFor(
   durationSec: number,
   fields: Partial<MetronomeConfig> = {},
   settings: Partial<AppSettings> = {},
@@ -16,7 +16,7 @@ export function playFor(
   return app;
 }
 
-export function runFor(
+export function playCadenceFor(
   durationSec: number,
   plan: CadencePlan,
   settings: Partial<AppSettings> = {},

@@ -1,10 +1,13 @@
 import { buildConfig, SHORT_RAMP_CONFIG } from '@test/playbackFixtures';
 
-import { playFor } from './playbackSetup';
+import { playMetronomeFor } from './playbackSetup';
 
 describe('gap trainer', () => {
   it('is silent from 4 to 6 s with 2 audible measures and 1 muted, and keeps counting', () => {
-    const app = playFor(6, { audibleMeasureCount: 2, mutedMeasureCount: 1 });
+    const app = playMetronomeFor(6, {
+      audibleMeasureCount: 2,
+      mutedMeasureCount: 1,
+    });
     expect(app.getPosition().beatCount).toBe(12);
 
     app.advanceSec(0.1);
@@ -20,7 +23,7 @@ describe('swing', () => {
   ] as const)(
     'at 67%% plays a beat of %s notes at their exact times',
     (subdivision, expectedTimes) => {
-      const { playedClicks } = playFor(0.5, {
+      const { playedClicks } = playMetronomeFor(0.5, {
         subdivision,
         swingPercent: 67,
       }).clickEngine;
@@ -37,7 +40,7 @@ describe('poly layer mute', () => {
     [{ isPolyBMuted: true }, ['a', 'a', 'a']],
     [{ isPolyAMuted: true, isPolyBMuted: true }, []],
   ])('with %j plays %j and counts on', (mutes, expectedLayers) => {
-    const app = playFor(2, { mode: 'poly', ...mutes });
+    const app = playMetronomeFor(2, { mode: 'poly', ...mutes });
     expect(app.clickEngine.playedClicks.map(click => click.layer)).toEqual(
       expectedLayers,
     );
@@ -47,7 +50,7 @@ describe('poly layer mute', () => {
 
 describe('ramp hold', () => {
   it('keeps the tempo past the end of its step', () => {
-    const app = playFor(1, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(1, SHORT_RAMP_CONFIG);
     app.holdRamp(true);
     app.advanceSec(30);
     expect(app.getState()).toMatchObject({
@@ -57,7 +60,7 @@ describe('ramp hold', () => {
   });
 
   it('steps at the first measure after the release', () => {
-    const app = playFor(1, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(1, SHORT_RAMP_CONFIG);
     app.holdRamp(true);
     app.advanceSec(9);
     app.holdRamp(false);
@@ -69,7 +72,7 @@ describe('ramp hold', () => {
   });
 
   it('does not carry over to the next session', () => {
-    const app = playFor(1, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(1, SHORT_RAMP_CONFIG);
     app.holdRamp(true);
     app.stop();
     app.startMetronome(SHORT_RAMP_CONFIG);
@@ -83,7 +86,7 @@ describe('ramp hold', () => {
 
 describe('ramp step back', () => {
   it('plays a full previous step from the next measure', () => {
-    const app = playFor(5, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(5, SHORT_RAMP_CONFIG);
     app.stepRampBack();
     expect(app.getPosition()).toMatchObject({ rate: 105, nextRate: 100 });
 
@@ -102,7 +105,10 @@ describe('ramp step back', () => {
   ])(
     '%d times from a clamped end of 112 BPM gives %d BPM',
     (pressCount, expectedRate) => {
-      const app = playFor(14, { ...SHORT_RAMP_CONFIG, rampEndBpm: 112 });
+      const app = playMetronomeFor(14, {
+        ...SHORT_RAMP_CONFIG,
+        rampEndBpm: 112,
+      });
       for (let count = 0; count < pressCount; count++) app.stepRampBack();
       app.advanceSec(2.5);
       expect(app.getPosition().rate).toBe(expectedRate);
@@ -110,7 +116,7 @@ describe('ramp step back', () => {
   );
 
   it('raises the tempo of a countdown ramp', () => {
-    const app = playFor(5, {
+    const app = playMetronomeFor(5, {
       ...SHORT_RAMP_CONFIG,
       mode: 'countdownRamp',
       rampEndBpm: 80,
@@ -121,7 +127,7 @@ describe('ramp step back', () => {
   });
 
   it('keeps a ramp completed that had played a measure at its end BPM', () => {
-    const app = playFor(12, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(12, SHORT_RAMP_CONFIG);
     app.stepRampBack();
     app.advanceSec(3);
     app.stop();
@@ -131,7 +137,7 @@ describe('ramp step back', () => {
 
 describe('continuing a ramp', () => {
   function stopRampAt(timeSec: number) {
-    const app = playFor(timeSec, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(timeSec, SHORT_RAMP_CONFIG);
     app.stop();
     return app;
   }
@@ -148,7 +154,7 @@ describe('continuing a ramp', () => {
   });
 
   it('is not offered after Stop while the edited ramp is invalid', () => {
-    const app = playFor(6, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(6, SHORT_RAMP_CONFIG);
     app.updateMetronome({ ...SHORT_RAMP_CONFIG, rampEndBpm: 90 });
     app.stop();
     expect(app.getState().rampReachedBpm).toBeNull();

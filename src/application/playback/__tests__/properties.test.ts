@@ -11,7 +11,7 @@ import {
   planArbitrary,
   PROPERTY_OPTIONS,
 } from './arbitraries';
-import { playFor, runFor } from './playbackSetup';
+import { playCadenceFor, playMetronomeFor } from './playbackSetup';
 
 type Command = (app: LaunchedPlayback) => void;
 
@@ -88,7 +88,7 @@ describe('a metronome under random live edits', () => {
         audibleConfigArbitrary,
         buildScriptArbitrary(audibleEditArbitrary),
         (config, script) => {
-          const app = playFor(0, config);
+          const app = playMetronomeFor(0, config);
           playScript(app, script);
           check(
             app,
@@ -109,7 +109,7 @@ describe('a metronome under random live edits', () => {
         fc.integer({ min: 0, max: 2 }),
         buildScriptArbitrary(buildEditArbitrary(configArbitrary)),
         (config, countInMeasures, script) => {
-          const app = playFor(0, config, { countInMeasures });
+          const app = playMetronomeFor(0, config, { countInMeasures });
           playScript(app, script);
           const clicks = app.clickEngine.playedClicks;
           expect(Math.min(...listIntervalsSec(clicks))).toBeGreaterThanOrEqual(
@@ -160,7 +160,7 @@ describe('a run', () => {
         finitePlanArbitrary,
         buildScriptArbitrary(fc.constant(pauseAndResume)),
         (plan, script) => {
-          const app = runFor(0, plan);
+          const app = playCadenceFor(0, plan);
           playScript(app, script);
           app.advanceSec(LONGEST_RUN_SEC);
           const { totalSec, stepCount } = summarizePlan(plan);
@@ -179,7 +179,7 @@ describe('a run', () => {
         finitePlanArbitrary,
         buildScriptArbitrary(fc.constantFrom(...adjustCommands)),
         (plan, script) => {
-          const app = runFor(0, plan);
+          const app = playCadenceFor(0, plan);
           playScript(app, script);
           app.advanceSec(LONGEST_RUN_SEC);
           const steps = app.clickEngine.playedClicks.filter(
@@ -274,7 +274,7 @@ it('leaves the controller in a valid state after any sequence of commands', () =
       fc.constantFrom(0, 400),
       buildScriptArbitrary(commandArbitrary),
       (plan, audioDelayMs, script) => {
-        const app = runFor(0, plan, { audioDelayMs });
+        const app = playCadenceFor(0, plan, { audioDelayMs });
         for (const step of script) {
           playScript(app, [step]);
           expectValidState(app);

@@ -1,10 +1,10 @@
 import { buildPlan, SIX_SET_PLAN, TWO_SET_PLAN } from '@test/playbackFixtures';
 
-import { runFor } from './playbackSetup';
+import { playCadenceFor } from './playbackSetup';
 
 describe('adjusting the cadence', () => {
   it('shows the new rate at once', () => {
-    const app = runFor(10, TWO_SET_PLAN);
+    const app = playCadenceFor(10, TWO_SET_PLAN);
     app.adjustCadence(1);
     expect(app.getState()).toMatchObject({
       spmOffset: 1,
@@ -13,7 +13,7 @@ describe('adjusting the cadence', () => {
   });
 
   it('counts the steps at the rates played', () => {
-    const app = runFor(
+    const app = playCadenceFor(
       59.7,
       buildPlan({ mode: 'timed', targetSpm: 120, durationSec: 180 }),
     );
@@ -25,7 +25,7 @@ describe('adjusting the cadence', () => {
   });
 
   it('changes the next set and not the cue during a rest', () => {
-    const app = runFor(200, { ...SIX_SET_PLAN, restCueSpm: 120 });
+    const app = playCadenceFor(200, { ...SIX_SET_PLAN, restCueSpm: 120 });
     app.adjustCadence(-1);
     expect(app.getPosition()).toMatchObject({
       rate: 120,
@@ -34,13 +34,13 @@ describe('adjusting the cadence', () => {
   });
 
   it('stops at 230 SPM, so that one step back is audible', () => {
-    const app = runFor(1, buildPlan({ targetSpm: 229 }));
+    const app = playCadenceFor(1, buildPlan({ targetSpm: 229 }));
     ([1, 1, 1, -1] as const).forEach(deltaSpm => app.adjustCadence(deltaSpm));
     expect(app.getPosition().rate).toBe(229);
   });
 
   it('does not repeat the chime of the current set', () => {
-    const app = runFor(31, TWO_SET_PLAN);
+    const app = playCadenceFor(31, TWO_SET_PLAN);
     app.adjustCadence(1);
     app.advanceSec(5);
     expect(app.getClickTimes('workChime')).toEqual([30]);
@@ -49,22 +49,25 @@ describe('adjusting the cadence', () => {
 
 describe('ticks before the end of a rest', () => {
   it('are three, and are not steps', () => {
-    const app = runFor(270, SIX_SET_PLAN);
+    const app = playCadenceFor(270, SIX_SET_PLAN);
     expect(app.getClickTimes('restEndTick')).toEqual([267, 268, 269]);
     expect(app.getPosition().stepCount).toBe(492);
   });
 
   it('leave the chime of a short rest alone', () => {
     expect(
-      runFor(190, { ...SIX_SET_PLAN, restSec: 2 }).getClickTimes('restEndTick'),
+      playCadenceFor(190, { ...SIX_SET_PLAN, restSec: 2 }).getClickTimes(
+        'restEndTick',
+      ),
     ).toEqual([181]);
   });
 
   it('can be turned off', () => {
     expect(
-      runFor(270, { ...SIX_SET_PLAN, hasRestEndTicks: false }).getClickTimes(
-        'restEndTick',
-      ),
+      playCadenceFor(270, {
+        ...SIX_SET_PLAN,
+        hasRestEndTicks: false,
+      }).getClickTimes('restEndTick'),
     ).toEqual([]);
   });
 });
@@ -73,13 +76,13 @@ describe('start countdown', () => {
   const plan = { ...TWO_SET_PLAN, startCountdownSec: 5 } as const;
 
   it('ticks each second, and the first step follows without a chime', () => {
-    const app = runFor(5.1, plan);
+    const app = playCadenceFor(5.1, plan);
     expect(app.getClickTimes('countIn')).toEqual([0, 1, 2, 3, 4]);
     expect(app.getClickTimes().slice(5)).toEqual([5]);
   });
 
   it('shows the seconds left and the first set', () => {
-    expect(runFor(2.5, plan).getPosition()).toMatchObject({
+    expect(playCadenceFor(2.5, plan).getPosition()).toMatchObject({
       segmentType: 'countIn',
       countInRemaining: 3,
       rate: 160,
@@ -90,13 +93,13 @@ describe('start countdown', () => {
   });
 
   it('is excluded from the totals', () => {
-    expect(runFor(65, plan).getSessions()).toMatchObject([
+    expect(playCadenceFor(65, plan).getSessions()).toMatchObject([
       { activeSec: 60, steps: 168 },
     ]);
   });
 
   it('keeps its length when the cadence is adjusted', () => {
-    const app = runFor(1.2, plan);
+    const app = playCadenceFor(1.2, plan);
     app.adjustCadence(1);
     app.advanceSec(3.9);
     expect(app.getClickTimes()).toEqual([0, 1, 2, 3, 4, 5]);

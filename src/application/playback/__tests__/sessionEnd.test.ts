@@ -5,7 +5,7 @@ import {
   SHORT_RAMP_CONFIG,
 } from '@test/playbackFixtures';
 
-import { playFor, runFor } from './playbackSetup';
+import { playCadenceFor, playMetronomeFor } from './playbackSetup';
 
 describe('completed, after Stop', () => {
   it.each([
@@ -21,7 +21,7 @@ describe('completed, after Stop', () => {
     ['a ramp', 11.553, SHORT_RAMP_CONFIG, false],
     ['a ramp', 11.554, SHORT_RAMP_CONFIG, true],
   ] as const)('%s at %d s', (_name, timeSec, fields, completed) => {
-    const app = playFor(timeSec, fields);
+    const app = playMetronomeFor(timeSec, fields);
     app.stop();
     expect(app.getSessions()).toMatchObject([
       { completed, endReason: 'stopped' },
@@ -40,7 +40,7 @@ describe('completed, after Stop', () => {
     [{ rampEndBpm: 200 }, 'a ramp at its end BPM', SHORT_RAMP_CONFIG, false],
     [{ soundId: 'bell' }, 'a ramp at its end BPM', SHORT_RAMP_CONFIG, true],
   ] as const)('follows the edit %j of %s', (edit, _name, fields, completed) => {
-    const app = playFor(12.1, fields);
+    const app = playMetronomeFor(12.1, fields);
     app.updateMetronome(buildConfig({ ...fields, ...edit }));
     app.advanceSec(1);
     app.stop();
@@ -48,7 +48,7 @@ describe('completed, after Stop', () => {
   });
 
   it('is true for a ramp that plays a measure at its raised end BPM', () => {
-    const app = playFor(12, SHORT_RAMP_CONFIG);
+    const app = playMetronomeFor(12, SHORT_RAMP_CONFIG);
     app.updateMetronome({ ...SHORT_RAMP_CONFIG, rampEndBpm: 115 });
     app.advanceSec(4);
     app.stop();
@@ -61,7 +61,7 @@ describe('completed, after Stop', () => {
     ['a regular run', buildPlan(), true],
     ['a timed run', ONE_MINUTE_PLAN, false],
   ])('%s', (_name, plan, completed) => {
-    const app = runFor(59, plan);
+    const app = playCadenceFor(59, plan);
     app.stop();
     expect(app.getSessions()).toMatchObject([
       { completed, endReason: 'stopped' },
@@ -71,7 +71,7 @@ describe('completed, after Stop', () => {
 
 describe('automatic end', () => {
   it('saves at once and lets the finish chime play out', () => {
-    const app = runFor(61.1, ONE_MINUTE_PLAN);
+    const app = playCadenceFor(61.1, ONE_MINUTE_PLAN);
     expect(app.getState()).toMatchObject({
       status: 'idle',
       lastEndedSession: {
@@ -84,7 +84,7 @@ describe('automatic end', () => {
   });
 
   it('then releases the audio focus and hides the notification', () => {
-    const app = runFor(61.6, ONE_MINUTE_PLAN);
+    const app = playCadenceFor(61.6, ONE_MINUTE_PLAN);
     expect(app.clickEngine.hasAudioFocus).toBe(false);
     expect(app.playbackNotification.content).toBeNull();
   });
@@ -92,7 +92,7 @@ describe('automatic end', () => {
   it.each(['stop', 'pause'] as const)(
     'wins over a %s that comes before the next chunk event',
     command => {
-      const app = playFor(6.19, { bpm: 78, measureLimit: 2 });
+      const app = playMetronomeFor(6.19, { bpm: 78, measureLimit: 2 });
       app[command]();
       expect(app.getState().status).toBe('idle');
       expect(app.getSessions()).toMatchObject([
@@ -106,14 +106,14 @@ describe('automatic end with an audio delay', () => {
   const settings = { audioDelayMs: 400 };
 
   it('waits until the end is heard', () => {
-    const app = runFor(60.3, ONE_MINUTE_PLAN, settings);
+    const app = playCadenceFor(60.3, ONE_MINUTE_PLAN, settings);
     expect(app.getState().status).toBe('playing');
   });
 
   it.each(['stop', 'pause', 'handleRootUnmount', 'skipPhase'] as const)(
     'saves the exact totals after a %s within the delay',
     command => {
-      const app = runFor(60.2, ONE_MINUTE_PLAN, settings);
+      const app = playCadenceFor(60.2, ONE_MINUTE_PLAN, settings);
       app[command]();
       app.advanceSec(1);
       expect(app.getSessions()).toMatchObject([

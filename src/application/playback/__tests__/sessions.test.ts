@@ -6,14 +6,14 @@ import {
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
 
-import { playFor, runFor } from './playbackSetup';
+import { playCadenceFor, playMetronomeFor } from './playbackSetup';
 
 describe('saving', () => {
   it.each([
     [4.999, 'tooShort', 0],
     [5, 'saved', 1],
   ])('a session of %d s is %s', (durationSec, saveResult, sessionCount) => {
-    const app = playFor(durationSec);
+    const app = playMetronomeFor(durationSec);
     app.stop();
     expect(app.getState().lastEndedSession?.saveResult).toBe(saveResult);
     expect(app.getSessions()).toHaveLength(sessionCount);
@@ -34,7 +34,7 @@ describe('saving', () => {
   });
 
   it('ends no earlier than its start plus its duration when the clock is set back', () => {
-    const app = playFor(30);
+    const app = playMetronomeFor(30);
     app.clock.setDate(new Date(2027, 0, 12));
     app.stop();
     expect(app.getSessions()).toMatchObject([
@@ -43,7 +43,7 @@ describe('saving', () => {
   });
 
   it('keeps its duration and its day when the clock is set forward', () => {
-    const app = playFor(30);
+    const app = playMetronomeFor(30);
     app.clock.setDate(new Date(2027, 0, 15));
     app.stop();
     expect(app.getSessions()).toMatchObject([
@@ -52,7 +52,7 @@ describe('saving', () => {
   });
 
   it('excludes paused time', () => {
-    const app = playFor(4);
+    const app = playMetronomeFor(4);
     app.pause();
     app.advanceSec(100);
     app.resume();
@@ -64,7 +64,7 @@ describe('saving', () => {
   });
 
   it('silences the output before it writes', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     const runningStates = new Set<boolean>();
     app.storage.shouldFailWrite = () => {
       runningStates.add(app.clickEngine.isRunning);
@@ -75,7 +75,7 @@ describe('saving', () => {
   });
 
   it('writes nothing after stopWithoutSaving', () => {
-    const app = playFor(20);
+    const app = playMetronomeFor(20);
     app.storage.writtenKeys.length = 0;
     app.stopWithoutSaving();
     app.advanceSec(10);
@@ -90,7 +90,7 @@ describe('saving', () => {
 
 describe('interruption', () => {
   function interruptRunAt600Sec() {
-    const app = runFor(600, SIX_SET_PLAN);
+    const app = playCadenceFor(600, SIX_SET_PLAN);
     app.clickEngine.emitInterruption('focusLoss');
     return app;
   }
@@ -117,7 +117,7 @@ describe('interruption', () => {
   });
 
   it('stays an interruption, with its time, when the user stops instead', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     app.clickEngine.emitInterruption('headphonesDisconnected');
     const [interrupted] = app.getSessions();
     app.advanceSec(60);
@@ -126,13 +126,13 @@ describe('interruption', () => {
   });
 
   it('hides the media notification when the root unmounts', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     app.handleRootUnmount();
     expect(app.playbackNotification.content).toBeNull();
   });
 
   it('can resume after React mounts again', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     app.handleRootUnmount();
     expect(app.getState().pauseCause).toBe('appClosed');
 
@@ -168,7 +168,7 @@ describe('a failed start', () => {
   });
 
   it('loses nothing of a resumed session', async () => {
-    const app = playFor(12);
+    const app = playMetronomeFor(12);
     app.pause();
     app.clickEngine.failNextStart();
     app.resume();
@@ -179,20 +179,22 @@ describe('a failed start', () => {
 
 describe('checkpoints', () => {
   it('recover 600 s of a run that is killed at 604 s', () => {
-    expect(runFor(604, SIX_SET_PLAN).relaunch().getSessions()).toMatchObject([
+    expect(
+      playCadenceFor(604, SIX_SET_PLAN).relaunch().getSessions(),
+    ).toMatchObject([
       { activeSec: 600, steps: 1148, endReason: 'interrupted' },
     ]);
   });
 
   it('are the only writes, one per 5 s', () => {
-    const { writtenKeys } = playFor(21).storage;
+    const { writtenKeys } = playMetronomeFor(21).storage;
     expect(writtenKeys.filter(key => key.startsWith('session'))).toEqual(
       Array(4).fill('sessionCheckpoints'),
     );
   });
 
   it('include each pause', () => {
-    const app = playFor(8);
+    const app = playMetronomeFor(8);
     app.pause();
     expect(app.relaunch().getSessions()).toMatchObject([{ activeSec: 8 }]);
   });
@@ -200,7 +202,7 @@ describe('checkpoints', () => {
 
 describe('one engine', () => {
   it('saves and stops the metronome when a run starts', () => {
-    const app = playFor(10);
+    const app = playMetronomeFor(10);
     app.startCadence(ONE_MINUTE_PLAN);
     expect(app.getSessions()).toMatchObject([
       { tool: 'metronome', activeSec: 10 },
@@ -213,7 +215,7 @@ describe('one engine', () => {
   });
 
   it('makes one record of a double tap on Start and on Stop', () => {
-    const app = playFor(6);
+    const app = playMetronomeFor(6);
     app.startMetronome(buildConfig());
     app.advanceSec(6);
     app.stop();
@@ -222,7 +224,7 @@ describe('one engine', () => {
   });
 
   it('keeps playing a session that starts during the finish chime', () => {
-    const app = runFor(60.2, ONE_MINUTE_PLAN);
+    const app = playCadenceFor(60.2, ONE_MINUTE_PLAN);
     app.startMetronome(buildConfig());
     app.advanceSec(100);
     expect(app.getPosition().beatCount).toBe(200);
@@ -230,20 +232,20 @@ describe('one engine', () => {
 });
 
 describe('the sessionSaved notice', () => {
-  type App = ReturnType<typeof playFor>;
+  type App = ReturnType<typeof playMetronomeFor>;
 
   it.each([
     ['Stop', (app: App) => app.stop()],
     ['an automatic end', (app: App) => app.advanceSec(10)],
     ['the start of a run', (app: App) => app.startCadence(ONE_MINUTE_PLAN)],
   ])('follows %s', (_name, endSession) => {
-    const app = playFor(10, { measureLimit: 8 });
+    const app = playMetronomeFor(10, { measureLimit: 8 });
     const { sessionId } = app.getState();
     endSession(app);
     expect(app.getNotices()).toEqual([{ type: 'sessionSaved', sessionId }]);
   });
 
   it('does not follow a run', () => {
-    expect(runFor(60, ONE_MINUTE_PLAN).getNotices()).toEqual([]);
+    expect(playCadenceFor(60, ONE_MINUTE_PLAN).getNotices()).toEqual([]);
   });
 });
