@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlanProfileChart } from '@/components/PlanProfileChart';
-import { summarizePlanSnapshot } from '@/domain/cadence/planSummary';
 import type { Session } from '@/domain/history/session';
 import { useLocale } from '@/hooks/useLocale';
 import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
+
+import { SessionProfile } from './SessionProfile';
 
 type SessionFiguresProps = { session: Session; testIdPrefix: string };
 
@@ -20,7 +20,6 @@ export function SessionFigures({
   const { formatNumber } = useLocale();
   const rateUnit = t(`common.rateUnits.${session.tool}`);
   const countType = session.tool === 'cadence' ? 'steps' : 'beats';
-  const profile = summarizePlanSnapshot(session.configSnapshot)?.profile ?? [];
 
   return (
     <Card className="gap-4 py-4">
@@ -43,10 +42,8 @@ export function SessionFigures({
           testID={`${testIdPrefix}-${countType}-value`}
         />
       </View>
-      <PlanProfileChart
-        profile={profile}
-        progressSec={session.completed ? undefined : session.activeSec}
-        height={44}
+      <SessionProfile
+        session={session}
         testID={`${testIdPrefix}-profile-chart`}
       />
     </Card>

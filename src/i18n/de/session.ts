@@ -38,6 +38,7 @@ export const session: Translation<'session'> = {
     peak: 'Spitze',
     beats: 'Schläge',
     steps: 'Schritte (ca.)',
+    planned: 'Geplant: {{duration}}',
   },
   unsaved: {
     title: 'Noch nicht gespeichert',

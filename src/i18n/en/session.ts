@@ -36,6 +36,7 @@ export const session = {
     peak: 'Peak',
     beats: 'Beats',
     steps: 'Est. steps',
+    planned: 'Planned: {{duration}}',
   },
   unsaved: {
     title: 'Not saved yet',

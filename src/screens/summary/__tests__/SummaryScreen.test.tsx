@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DEFAULT_CADENCE_PLAN } from '@/domain/cadence/cadencePlan';
 import { buildRun } from '@test/buildSession';
+import { renderRun } from '@test/cadenceScreens';
 import { readHistory, renderAppWithRecords } from '@test/historyScreens';
+import { buildPlan, SIX_SET_PLAN } from '@test/playbackFixtures';
 import { pressControls, type RenderedApp } from '@test/renderApp';
 
 const ONE_MINUTE_PLAN = {
@@ -12,7 +14,7 @@ const ONE_MINUTE_PLAN = {
   durationSec: 60,
 };
 
-function renderRunner(peakRate = 168) {
+function renderWithEarlierRun(peakRate = 168) {
   const earlierRun = buildRun({
     localDate: '2027-01-12',
     activeSec: 600,
@@ -30,7 +32,7 @@ async function finishRun(app: RenderedApp) {
 }
 
 test('a finished run shows its figures, its profile and the streak', async () => {
-  await finishRun(await renderRunner());
+  await finishRun(await renderWithEarlierRun());
 
   expect(screen.getByTestId('summary-screen')).toHaveTextContent(
     /^Run complete1:00Timed Run · Today, 0?9:00Average172SPMPeak172SPMEst. steps172.*2-day streak/,
@@ -38,8 +40,37 @@ test('a finished run shows its figures, its profile and the streak', async () =>
   expect(screen.getByTestId('summary-profile-chart')).toBeOnTheScreen();
 });
 
+describe('the profile of a stopped run', () => {
+  const stopRun = () =>
+    pressControls('run-stop-button', 'dialog-confirm-button');
+
+  test('shows the progress of a plan without sets', async () => {
+    const app = await renderRun(buildPlan({ mode: 'timed', durationSec: 60 }));
+    await app.advanceClock(30);
+
+    await stopRun();
+
+    expect(
+      screen.getByLabelText('Plan profile: 170 SPM, 50% done'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the planned time and no progress for sets, which can be skipped', async () => {
+    const app = await renderRun(SIX_SET_PLAN);
+    await app.advanceClock(30);
+    await pressControls('run-skip-button');
+
+    await stopRun();
+
+    expect(screen.getByText('Planned: 25:30')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Plan profile: 164 SPM, 5 rests'),
+    ).toBeOnTheScreen();
+  });
+});
+
 test('a new best is highlighted with its margin, and a new badge by name', async () => {
-  await finishRun(await renderRunner());
+  await finishRun(await renderWithEarlierRun());
 
   expect(screen.getByText('Highest cadence: 172 SPM')).toBeOnTheScreen();
   expect(screen.getByText('+4')).toBeOnTheScreen();
@@ -47,7 +78,7 @@ test('a new best is highlighted with its margin, and a new badge by name', async
 });
 
 test('a run that only equals the best is not highlighted', async () => {
-  await finishRun(await renderRunner(172));
+  await finishRun(await renderWithEarlierRun(172));
 
   expect(screen.getByTestId('summary-screen')).not.toHaveTextContent(
     /New personal best/,
@@ -55,7 +86,7 @@ test('a run that only equals the best is not highlighted', async () => {
 });
 
 test('an unsaved run shows its achievements only after Retry has saved it', async () => {
-  const app = await renderRunner();
+  const app = await renderWithEarlierRun();
   app.storage.shouldFailWrite = key => key === 'sessions';
   await finishRun(app);
   expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
@@ -69,7 +100,7 @@ test('an unsaved run shows its achievements only after Retry has saved it', asyn
 });
 
 test('a saved reflection turns the button into "Edit reflection"', async () => {
-  await finishRun(await renderRunner());
+  await finishRun(await renderWithEarlierRun());
 
   await pressControls(
     'summary-reflection-button',
@@ -83,7 +114,7 @@ test('a saved reflection turns the button into "Edit reflection"', async () => {
 });
 
 test('Done returns to the tool', async () => {
-  await finishRun(await renderRunner());
+  await finishRun(await renderWithEarlierRun());
 
   await pressControls('summary-done-button');
 
@@ -91,7 +122,7 @@ test('Done returns to the tool', async () => {
 });
 
 test('a session that is deleted meanwhile is reported as gone', async () => {
-  const app = await renderRunner();
+  const app = await renderWithEarlierRun();
   await finishRun(app);
 
   act(
