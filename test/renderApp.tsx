@@ -68,3 +68,19 @@ export function typeNumber(testId: string, text: string) {
   fireEvent.changeText(screen.getByTestId(testId), text);
   fireEvent(screen.getByTestId(testId), 'submitEditing');
 }
+
+/** Delivers two presses before React renders, as React Native does when the JS thread was busy. */
+export async function pressTwiceBeforeRender(testId: string) {
+  const element = screen.getByTestId(testId);
+  act(() => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+  await advanceTimers(FRAME_MS);
+}
+
+/** A disabled control is no responder, so only its ancestors receive the touch. */
+export function touchDisabledControl(testId: string) {
+  expect(screen.getByTestId(testId)).toBeDisabled();
+  fireEvent(screen.getByTestId(testId).parent!, 'touchStart');
+}

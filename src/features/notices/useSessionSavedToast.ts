@@ -53,9 +53,13 @@ export function useSessionSavedToast(): (sessionId: string) => void {
     if (isRunActive) hideToast(TOAST_ID);
   }, [isRunActive, hideToast]);
 
-  const isSessionShown = (sessionId: string): boolean => {
-    const params = navigation.getState()?.routes.at(-1)?.params ?? {};
-    return 'sessionId' in params && params.sessionId === sessionId;
+  /** The name of the top route, if that route shows the session. */
+  const getSessionRouteName = (sessionId: string): string | null => {
+    const { name = null, params = {} } =
+      navigation.getState()?.routes.at(-1) ?? {};
+    return 'sessionId' in params && params.sessionId === sessionId
+      ? name
+      : null;
   };
 
   const createLinks = (
@@ -63,8 +67,10 @@ export function useSessionSavedToast(): (sessionId: string) => void {
     hasReflection: boolean,
   ): Pick<Toast, 'action' | 'onPress'> => {
     // `navigate` would reuse a screen that shows another session, with its unsaved text.
-    const pushScreen = (routeName: 'Summary' | 'Reflection'): void =>
-      navigation.dispatch(StackActions.push(routeName, { sessionId }));
+    const pushScreen = (routeName: 'Summary' | 'Reflection'): void => {
+      if (getSessionRouteName(sessionId) !== routeName)
+        navigation.dispatch(StackActions.push(routeName, { sessionId }));
+    };
     return {
       onPress: () => pushScreen('Summary'),
       action: {
@@ -81,7 +87,7 @@ export function useSessionSavedToast(): (sessionId: string) => void {
     const { count } = describeSession(session, t, locale);
     const totals = `${locale.formatDuration(session.activeSec)} · ${count}`;
     const achievement = describeAchievement(session, state, t);
-    const hasLinks = !isRunActive && !isSessionShown(sessionId);
+    const hasLinks = !isRunActive && getSessionRouteName(sessionId) === null;
     const hasReflection = selectReflection(state, sessionId) !== undefined;
     showHistoryToast(
       {

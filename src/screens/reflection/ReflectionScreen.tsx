@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MissingSession } from '@/features/sessions/MissingSession';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHistory } from '@/hooks/useHistory';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectReflection, selectSession } from '@/stores/historyStore';
@@ -9,8 +10,8 @@ import { ReflectionForm } from './components/ReflectionForm';
 
 export function ReflectionScreen({
   route,
-  navigation,
 }: RootScreenProps<'Reflection'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const { sessionId } = route.params;
   const session = useHistory(state => selectSession(state, sessionId));
   const reflection = useHistory(state => selectReflection(state, sessionId));
@@ -19,7 +20,7 @@ export function ReflectionScreen({
     <ReflectionForm
       session={session}
       reflection={reflection}
-      onClose={() => navigation.goBack()}
+      onClose={closeScreen}
     />
   );
 }

@@ -8,6 +8,7 @@ import { SessionFigures } from '@/features/sessions/SessionFigures';
 import { SessionHeadline } from '@/features/sessions/SessionHeadline';
 import { UnsavedSessionCard } from '@/features/sessions/UnsavedSessionCard';
 import { useApplication } from '@/hooks/useApplication';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHistory } from '@/hooks/useHistory';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectSession } from '@/stores/historyStore';
@@ -23,10 +24,10 @@ import { SessionTimes } from './components/SessionTimes';
 
 export function SessionDetailScreen({
   route,
-  navigation,
 }: RootScreenProps<'SessionDetail'>): ReactElement {
   const { t } = useTranslation();
   const { history } = useApplication();
+  const closeScreen = useCloseScreen();
   const { sessionId } = route.params;
   const session = useHistory(state => selectSession(state, sessionId));
   if (!session) return <MissingSession />;
@@ -43,7 +44,7 @@ export function SessionDetailScreen({
               label={t('ui.back')}
               icon={ChevronLeft}
               variant="surface"
-              onPress={() => navigation.goBack()}
+              onPress={closeScreen}
               testID="detail-back-button"
             />
           }
@@ -54,7 +55,7 @@ export function SessionDetailScreen({
               message={t('session.detail.deleteMessage')}
               variant="surface"
               onDelete={() => {
-                if (history.deleteSession(sessionId)) navigation.goBack();
+                if (history.deleteSession(sessionId)) closeScreen();
               }}
               testID="detail-delete-button"
             />

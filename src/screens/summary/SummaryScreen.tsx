@@ -7,6 +7,7 @@ import { MissingSession } from '@/features/sessions/MissingSession';
 import { SessionFigures } from '@/features/sessions/SessionFigures';
 import { SessionHeadline } from '@/features/sessions/SessionHeadline';
 import { UnsavedSessionCard } from '@/features/sessions/UnsavedSessionCard';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHistory } from '@/hooks/useHistory';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectReflection, selectSession } from '@/stores/historyStore';
@@ -21,6 +22,7 @@ export function SummaryScreen({
   navigation,
 }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { sessionId } = route.params;
   const session = useHistory(state => selectSession(state, sessionId));
   const reflection = useHistory(state => selectReflection(state, sessionId));
@@ -40,7 +42,7 @@ export function SummaryScreen({
           />
           <Button
             label={t('session.summary.done')}
-            onPress={() => navigation.goBack()}
+            onPress={closeScreen}
             testID="summary-done-button"
           />
         </>

@@ -96,6 +96,19 @@ describe('the snackbar', () => {
     );
   });
 
+  test('opens no second form for the session whose reflection is open', async () => {
+    await playMetronome(await renderApp(), 10);
+    await openFirstSession();
+    await pressControls('detail-reflection-button');
+    typeNote('Steady');
+
+    await pressButton('Add reflection');
+
+    expect(screen.getByTestId('reflection-note-input')).toHaveDisplayValue(
+      'Steady',
+    );
+  });
+
   test('opens no screen above a run', async () => {
     const app = await renderApp();
     await pressControls('metronome-start-button');

@@ -6,7 +6,12 @@ import {
   ONE_MINUTE_PLAN,
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
-import { pressButton, pressControls, typeNumber } from '@test/renderApp';
+import {
+  pressButton,
+  pressControls,
+  touchDisabledControl,
+  typeNumber,
+} from '@test/renderApp';
 
 const getStartButton = () => screen.getByTestId('cadence-start-button');
 
@@ -115,6 +120,15 @@ it('stays on Cadence when the number committed by Start makes the plan invalid',
   await pressControls('cadence-start-button');
 
   expect(screen.getByTestId('cadence-plan-error')).toBeOnTheScreen();
+});
+
+it('commits a typed correction when the disabled Start is touched', async () => {
+  await renderCadence({ ...CADENCE_RAMP_PLAN, durationSec: 60 });
+
+  fireEvent.changeText(screen.getByTestId('cadence-duration-input'), '20');
+  touchDisabledControl('cadence-start-button');
+
+  expect(getStartButton()).toBeEnabled();
 });
 
 it('loads a saved plan and shows its name', async () => {

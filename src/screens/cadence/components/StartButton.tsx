@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { validateCadencePlan } from '@/domain/cadence/validateCadencePlan';
 import { useApplication } from '@/hooks/useApplication';
 import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
 import { Button } from '@/ui/Button';
+import { commitPendingInput } from '@/ui/pendingInput';
 
 export function StartButton(): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +24,16 @@ export function StartButton(): ReactElement {
   };
 
   return (
-    <Button
-      label={t('cadence.start')}
-      icon={Play}
-      isIconFilled
-      disabled={validateCadencePlan(plan).length > 0}
-      onPress={startRun}
-      testID="cadence-start-button"
-    />
+    // A disabled Start gets no press, which would commit the number that corrects the plan.
+    <View onTouchStart={commitPendingInput}>
+      <Button
+        label={t('cadence.start')}
+        icon={Play}
+        isIconFilled
+        disabled={validateCadencePlan(plan).length > 0}
+        onPress={startRun}
+        testID="cadence-start-button"
+      />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   BPM_INPUT,
@@ -13,6 +13,7 @@ import {
   advanceTimers,
   pressControls,
   renderApp,
+  touchDisabledControl,
   typeNumber,
 } from '@test/renderApp';
 
@@ -63,6 +64,14 @@ describe('a ramp from 100 to 140 BPM by 5 every 4 measures', () => {
     await renderRamp();
     typeNumber(BPM_INPUT, '150');
     expect(screen.getByTestId(CAPTION)).toHaveTextContent('Fix end BPM');
+  });
+
+  it('commits a typed correction when the disabled Start is touched', async () => {
+    await renderRamp();
+    typeNumber(BPM_INPUT, '150');
+    fireEvent.changeText(screen.getByTestId('metronome-ramp-end-input'), '160');
+    touchDisabledControl(START);
+    expect(screen.getByTestId(START)).toBeEnabled();
   });
 
   it('shows the current and the next tempo while it plays', async () => {

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 
 import { validateMetronomeConfig } from '@/domain/metronome/validateMetronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useDoubleTapGuard } from '@/screens/metronome/hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
 import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
 import { Button } from '@/ui/Button';
+import { commitPendingInput } from '@/ui/pendingInput';
 
 import { PauseNotice } from './PauseNotice';
 import { TapButton } from './TapButton';
@@ -42,7 +43,8 @@ export function TransportControls(): ReactElement {
   return (
     <>
       {pauseCause && <PauseNotice cause={pauseCause} />}
-      <View className="flex-row gap-2.5">
+      {/* A disabled Start gets no press, which would commit the number that corrects a ramp. */}
+      <View onTouchStart={commitPendingInput} className="flex-row gap-2.5">
         {status === 'paused' ? (
           <Button
             label={t('metronome.stop')}

@@ -11,7 +11,7 @@ import {
   typeNote,
 } from '@test/historyScreens';
 import { pressBackButton } from '@test/pressBackButton';
-import { pressControls } from '@test/renderApp';
+import { pressControls, pressTwiceBeforeRender } from '@test/renderApp';
 
 const session = buildSession();
 
@@ -36,6 +36,15 @@ test('Save without a mood shows an inline error and stores nothing', async () =>
 
   expect(screen.getByText('Choose how it felt.')).toBeOnTheScreen();
   expect(readHistory(app).reflections).toEqual([]);
+});
+
+test('a double tap on Save closes only the form', async () => {
+  await renderReflection();
+  await pressControls('reflection-mood-4');
+
+  await pressTwiceBeforeRender('reflection-save-button');
+
+  expect(screen.getByTestId('detail-screen')).toBeOnTheScreen();
 });
 
 test('a note of emoji that fills the field survives a restart', async () => {

@@ -130,6 +130,7 @@ describe('controls', () => {
     await app.advanceClock(60);
 
     await pressButton('Skip set');
+    app.clock.advanceMs(1000);
     await pressButton('Skip rest');
 
     expectTexts({
@@ -137,6 +138,16 @@ describe('controls', () => {
       'run-elapsed-value': '1:00',
       'run-remaining-value': '21:00',
     });
+  });
+
+  it('skips one phase on a double tap', async () => {
+    const app = await renderRun(SIX_SET_PLAN);
+
+    await pressButton('Skip set');
+    await app.advanceClock(0.15);
+    await pressButton('Skip rest');
+
+    expectTexts({ 'run-banner': 'REST' });
   });
 
   it('asks like Stop when the last set is skipped', async () => {

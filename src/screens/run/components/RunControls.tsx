@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApplication } from '@/hooks/useApplication';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useIsShortWindow } from '@/screens/run/useIsShortWindow';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
@@ -22,6 +23,7 @@ export function RunControls({ onRequestStop }: RunControlsProps): ReactElement {
   const segmentType = usePlayback(state => state.position.segmentType);
   const hasSets = usePlayback(state => state.position.setCount !== null);
   const isLastPhase = usePlayback(state => state.position.isLastPhase);
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const isRest = segmentType === 'rest';
   const mainSize = isShort ? 'large' : 'extraLarge';
   return (
@@ -46,7 +48,9 @@ export function RunControls({ onRequestStop }: RunControlsProps): ReactElement {
           label={t(isRest ? 'run.controls.skipRest' : 'run.controls.skipSet')}
           icon={SkipForward}
           disabled={segmentType === 'countIn'}
-          onPress={isLastPhase ? onRequestStop : playback.skipPhase}
+          onPress={() =>
+            runUnlessDoubleTap(isLastPhase ? onRequestStop : playback.skipPhase)
+          }
           testID="run-skip-button"
         />
       )}
