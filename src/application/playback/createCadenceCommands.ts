@@ -1,4 +1,5 @@
 import { buildCadenceProgram } from '@/domain/cadence/buildCadenceProgram';
+import { listCadencePhases } from '@/domain/cadence/cadencePhases';
 import { CADENCE_RANGES, type CadencePlan } from '@/domain/cadence/cadencePlan';
 import { validateCadencePlan } from '@/domain/cadence/validateCadencePlan';
 import { clampToRange } from '@/domain/integerRange';
@@ -36,13 +37,20 @@ export function createCadenceCommands(
   }
 
   function adjustCadence(deltaSpm: 1 | -1): void {
-    const { plan, spmOffset, position } = playbackStore.getState();
-    const work =
-      position.segmentType === 'rest' ? position.nextPhase : position;
-    if (!plan || !work) return;
-    const spm = work.rate + deltaSpm;
+    const { plan, spmOffset } = playbackStore.getState();
+    const player = machine.getPlayer();
+    if (!plan || !player) return;
+    const { phase } = player.segments.getSegmentAt(player.getPositionSec());
+    // In a rest or the start countdown, this is the work that follows.
+    const work = listCadencePhases(plan).find(
+      ({ phaseType }, index) => index >= phase.index && phaseType === 'work',
+    );
+    if (!work) return;
+    // An earlier set's offset can exceed this set's limit, so the step starts from the clamped rate.
+    const spm =
+      clampToRange(work.rate + spmOffset, CADENCE_RANGES.spm) + deltaSpm;
     if (spm === clampToRange(spm, CADENCE_RANGES.spm)) {
-      replaceRun(plan, spmOffset + deltaSpm);
+      replaceRun(plan, spm - work.rate);
     }
   }
 

@@ -1,4 +1,9 @@
-import { buildPlan, SIX_SET_PLAN, TWO_SET_PLAN } from '@test/playbackFixtures';
+import {
+  buildCustomPlan,
+  buildPlan,
+  SIX_SET_PLAN,
+  TWO_SET_PLAN,
+} from '@test/playbackFixtures';
 
 import { playCadenceFor } from './playbackSetup';
 
@@ -36,6 +41,20 @@ describe('adjusting the cadence', () => {
   it('stops at 230 SPM, so that one step back is audible', () => {
     const app = playCadenceFor(1, buildPlan({ targetSpm: 229 }));
     ([1, 1, 1, -1] as const).forEach(deltaSpm => app.adjustCadence(deltaSpm));
+    expect(app.getPosition().rate).toBe(229);
+  });
+
+  it('steps down at once in a set that earlier steps pushed past 230 SPM', () => {
+    const app = playCadenceFor(
+      1,
+      buildCustomPlan([
+        { spm: 200, durationSec: 30 },
+        { spm: 229, durationSec: 30 },
+      ]),
+    );
+    ([1, 1, 1] as const).forEach(deltaSpm => app.adjustCadence(deltaSpm));
+    app.advanceSec(35);
+    app.adjustCadence(-1);
     expect(app.getPosition().rate).toBe(229);
   });
 
