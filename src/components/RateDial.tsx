@@ -10,6 +10,7 @@ import { useDialGesture } from '@/ui/dial/useDialGesture';
 import { useDialLayout } from '@/ui/dial/useDialLayout';
 import { getAdjustableProps } from '@/ui/getAdjustableProps';
 import { NumberInput } from '@/ui/NumberInput';
+import { commitPendingInput } from '@/ui/pendingInput';
 import { StepButton } from '@/ui/StepButton';
 import { Text } from '@/ui/Text';
 
@@ -52,6 +53,7 @@ export function RateDial({
 
   const changeValue = (nextValue: number): void => {
     if (isReadOnly) return;
+    commitPendingInput();
     haptics.playSelection();
     onChange(clampToRange(nextValue, range));
   };

@@ -3,13 +3,16 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { PlaybackBar } from '@/components/PlaybackBar';
 import { TOOL_ICONS } from '@/components/toolIcons';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   {
@@ -52,7 +55,7 @@ export function TabBar({
             return (
               <Pressable
                 key={routeName}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(routeName)}
                 testID={`tab-${routeName.toLowerCase()}`}

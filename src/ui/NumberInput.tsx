@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { twJoin } from 'tailwind-merge';
@@ -20,15 +21,19 @@ type NumberInputProps = Omit<TextInputProps, 'value' | 'onChange'> & {
   onChange: (value: number) => void;
 };
 
-/** A number typed in place. It is clamped and reported on submit, on blur, or at the next press. */
+/** A number typed in place. It is clamped and reported on submit, on blur, or at the next press or drag. */
 export function NumberInput({
   value,
   range,
   format = INTEGER_FORMAT,
   onChange,
+  onFocus,
+  onBlur,
   className,
   ...inputProps
 }: NumberInputProps): ReactElement {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   const [draft, setDraft] = useState<string | null>(null);
 
   const commitDraft = (): void => {
@@ -40,7 +45,7 @@ export function NumberInput({
   };
 
   useEffect(() => {
-    if (draft === null) return;
+    if (draft === null && !isFocused) return;
     setPendingInput(() => {
       commitDraft();
       Keyboard.dismiss();
@@ -53,9 +58,19 @@ export function NumberInput({
       value={draft ?? format.formatValue(value)}
       onChangeText={text => setDraft(format.formatDraft(text))}
       onSubmitEditing={commitDraft}
-      onBlur={commitDraft}
+      onFocus={event => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setIsFocused(false);
+        commitDraft();
+        onBlur?.(event);
+      }}
       inputMode="numeric"
       returnKeyType="done"
+      // The default label of this button above the iOS number pad is always English.
+      inputAccessoryViewButtonLabel={t('ui.done')}
       selectTextOnFocus
       maxLength={MAX_TEXT_LENGTH}
       className={twJoin('p-0 text-center tabular-nums', className)}

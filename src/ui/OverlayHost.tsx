@@ -3,15 +3,18 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactElement,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
-const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(
+/** The ids of the open sheets and dialogs, the topmost last. */
+const OverlayIdsContext = createContext<string[]>([]);
+const SetOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(
   () => {},
 );
 
@@ -19,26 +22,37 @@ type OverlayHostProps = { children: ReactNode };
 
 /** Renders sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayHost({ children }: OverlayHostProps): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <SetOverlayIdsContext value={setOverlayIds}>
       <View
-        aria-hidden={overlayCount > 0}
+        aria-hidden={overlayIds.length > 0}
         collapsable={false}
         className="flex-1"
       >
         {children}
       </View>
-      <PortalHost />
-    </SetOverlayCountContext>
+      <OverlayIdsContext value={overlayIds}>
+        <PortalHost />
+      </OverlayIdsContext>
+    </SetOverlayIdsContext>
   );
 }
 
-export function useOverlayRegistration(isOpen: boolean): void {
-  const setOverlayCount = useContext(SetOverlayCountContext);
+/** Returns the overlay's id. Opening dismisses the keyboard, which would cover the overlay. */
+export function useOverlayRegistration(isOpen: boolean): string {
+  const overlayId = useId();
+  const setOverlayIds = useContext(SetOverlayIdsContext);
   useEffect(() => {
     if (!isOpen) return;
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [isOpen, setOverlayCount]);
+    Keyboard.dismiss();
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
+  }, [isOpen, overlayId, setOverlayIds]);
+  return overlayId;
+}
+
+/** For a component inside the overlay's portal. `aria-modal` on a View has no effect on a phone. */
+export function useIsTopmostOverlay(overlayId: string): boolean {
+  return useContext(OverlayIdsContext).at(-1) === overlayId;
 }

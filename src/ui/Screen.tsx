@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_CLASS, SCROLL_CONTENT_CLASS } from './theme/layout';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type ScreenProps = {
   /** Pinned above the content. */
@@ -25,6 +26,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useFocusedInputScroll(scrollViewRef);
   return (
     <View
       testID={testID}
@@ -43,6 +46,7 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             // Focusable, so that a keyboard can scroll content that has no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
@@ -6,6 +6,7 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useSegmentScroll } from './useSegmentScroll';
 
 type SegmentedControlProps<Value> = {
   /** Names the group for screen readers. */
@@ -32,6 +33,11 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const denseVariant = useIsNarrowWindow() ? 'tiny' : 'dense';
   const densePadding = useHasLargeText() ? 'px-2.5' : 'px-1';
+  const scrollViewRef = useRef<ScrollView>(null);
+  const handleSegmentLayout = useSegmentScroll(
+    scrollViewRef,
+    options.findIndex(option => option.value === value),
+  );
   return (
     <View
       role="radiogroup"
@@ -40,13 +46,16 @@ export function SegmentedControl<Value extends string | number>({
     >
       {/* Scrolls only when large text makes the labels wider than the screen. */}
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        // On a phone, a scroll view would grow to the height of the row around the control.
+        className="grow-0"
         contentContainerClassName="grow"
       >
-        {options.map(option => {
+        {options.map((option, index) => {
           const isSelected = option.value === value;
           return (
             <Pressable
@@ -55,6 +64,7 @@ export function SegmentedControl<Value extends string | number>({
               aria-checked={isSelected}
               aria-label={option.label}
               testID={`${testID}-${option.value}`}
+              onLayout={event => handleSegmentLayout(index, event)}
               onPress={() => !isSelected && onChange(option.value)}
               className={twJoin(
                 'min-w-11 grow items-center justify-center',

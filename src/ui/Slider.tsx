@@ -5,6 +5,7 @@ import { clamp } from 'react-native-reanimated';
 
 import { getAdjustableProps } from './getAdjustableProps';
 import type { NumberRange } from './numberFormats';
+import { commitPendingInput } from './pendingInput';
 
 type SliderProps = {
   label: string;
@@ -25,21 +26,27 @@ export function Slider({
   onChange,
   testID,
 }: SliderProps): ReactElement {
+  const changeValue = (nextValue: number): void => {
+    commitPendingInput();
+    onChange(nextValue);
+  };
   const onStep = (direction: number): void =>
-    onChange(clamp(value + direction * step, range.min, range.max));
+    changeValue(clamp(value + direction * step, range.min, range.max));
   return (
     <HeroSlider
       value={value}
       minValue={range.min}
       maxValue={range.max}
       step={step}
-      onChange={nextValue => onChange(Number(nextValue))}
+      onChange={nextValue => changeValue(Number(nextValue))}
     >
       <HeroSlider.Track className="h-11! bg-transparent!">
         <View className="h-2 rounded-full bg-track" />
         <HeroSlider.Fill className="top-4.5! bottom-4.5! bg-inverse!" />
         <HeroSlider.Thumb
           testID={testID}
+          // HeroUI sets "slider", which iOS maps to no trait and prefers to "adjustable".
+          role={undefined}
           className="size-6.5! rounded-full! bg-thumb! shadow-md"
           {...getAdjustableProps({ label, value, valueText, range, onStep })}
         >

@@ -51,6 +51,8 @@ export function TextInput({
       className={twJoin(
         'min-w-0',
         variantStyle.className,
+        // iOS centers an input's text only at the font's own line height.
+        'ios:leading-[1.366]',
         FONT_WEIGHT_CLASSES[weight ?? variantStyle.weight],
         TEXT_COLOR_CLASSES[color],
         className,

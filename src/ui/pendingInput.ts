@@ -5,7 +5,7 @@ export function setPendingInput(commit: (() => void) | null): void {
   pendingCommit = commit;
 }
 
-/** Commits the number that is being typed. On a phone, a press does not blur the focused input. */
+/** Commits the number that is being typed and dismisses the keyboard. On a phone, a press or drag does not blur the focused input. */
 export function commitPendingInput(): void {
   pendingCommit?.();
 }

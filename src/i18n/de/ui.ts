@@ -4,6 +4,7 @@ export const ui: Translation<'ui'> = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
+  done: 'Fertig',
   increment: '{{label}} erhöhen',
   decrement: '{{label}} verringern',
 };

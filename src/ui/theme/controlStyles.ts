@@ -14,6 +14,5 @@ export const CONTROL_STYLES = {
   danger: { className: 'bg-danger', color: 'accent-foreground' },
   disabled: { className: 'bg-track', color: 'muted' },
   plain: { className: '', color: 'muted' },
-  plainAccent: { className: '', color: 'accent-text' },
   plainDanger: { className: '', color: 'danger' },
 } as const satisfies Record<string, { className: string; color: TextColor }>;
