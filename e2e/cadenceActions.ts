@@ -2,17 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import type { CadencePlan } from '@/domain/cadence/cadencePlan';
 
-import { pressControls } from './previewActions';
+import { pressControls, relaunchWithStore } from './previewActions';
 
 const TAP_COUNT = 8;
 
 /** Launches the open preview again with `plan` as the current plan, and opens the Cadence tab. */
 export async function openPlan(page: Page, plan: CadencePlan) {
-  await page.evaluate(
-    json => localStorage.setItem('plans', json),
-    JSON.stringify([plan]),
-  );
-  await page.reload();
+  await relaunchWithStore(page, { plans: JSON.stringify([plan]) });
   await pressControls(page, 'tab-cadence');
 }
 
@@ -41,7 +37,7 @@ export async function advanceAudioClock(page: Page, offsetSec: number) {
 }
 
 /** Taps in "Find my cadence" on a stopped clock, so that the rate is `spm` on any machine. */
-export async function tapAlong(page: Page, spm: number) {
+export async function tapCadence(page: Page, spm: number) {
   await page.getByTestId('cadence-finder-tap-button').evaluate(
     (pad: HTMLElement, { intervalMs, tapCount }) => {
       const readClock = performance.now.bind(performance);

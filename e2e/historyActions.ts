@@ -2,24 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Session } from '@/domain/history/session';
 
-import { pressControls } from './previewActions';
-
-/** Launches the open preview again on `values`, which maps storage keys to JSON text. */
-export async function relaunchWithStore(
-  page: Page,
-  values: Record<string, string>,
-) {
-  await page.evaluate(values => Object.assign(localStorage, values), values);
-  await page.reload();
-  await page.getByTestId('tab-metronome').waitFor();
-}
-
-export async function setWriteFailure(page: Page, isEnabled: boolean) {
-  await page.evaluate(
-    isEnabled => window.previewFaults.setWriteFailure(isEnabled),
-    isEnabled,
-  );
-}
+import { pressControls, relaunchWithStore } from './previewActions';
 
 /** Launches with `session` left by a killed process, and with a write failure from the start. */
 export async function relaunchWithUnsavedSession(

@@ -5,12 +5,13 @@ import { expect, test, type Page } from '@playwright/test';
 import { CADENCE_MODES } from '@/domain/cadence/cadencePlan';
 import { METRONOME_MODES } from '@/domain/metronome/metronomeConfig';
 
+import { openFirstSession } from './historyActions';
 import { importFile, openPreview, pressControls } from './previewActions';
 
 /** Matches a time of 0:05 or later, from which a session is saved. */
 const SAVABLE_TIME = /^(0:0[5-9]|0:[1-5]\d|[1-9]:\d\d)$/;
 
-async function practiseEveryMode(page: Page) {
+async function playEveryMode(page: Page) {
   await pressControls(
     page,
     'metronome-beat-2-button',
@@ -65,7 +66,7 @@ async function reviewHistory(page: Page) {
     'history-view-badges',
     'history-view-sessions',
   );
-  await page.getByTestId('history-session-row').first().click();
+  await openFirstSession(page);
   await pressControls(
     page,
     'detail-reflection-button',
@@ -108,7 +109,7 @@ test('check 12: every feature works offline, with no request and no error', asyn
   const launchUrls = requestUrls.splice(0);
   await context.setOffline(true);
 
-  await practiseEveryMode(page);
+  await playEveryMode(page);
   await runEveryMode(page);
   await reviewHistory(page);
   await exportDeleteAndImport(page);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { InterruptionCause } from '@/services/ClickEngine';
+
 import type { Scene } from './scenes/Scene';
 
 /** Longer than the transition of any sheet, dialog or toast. */
@@ -43,4 +45,32 @@ export async function importFile(page: Page, text: string) {
     mimeType: 'application/json',
     buffer: Buffer.from(text),
   });
+}
+
+/** Launches the open preview again on `values`, which maps storage keys to JSON text. */
+export async function relaunchWithStore(
+  page: Page,
+  values: Record<string, string>,
+) {
+  await page.evaluate(values => Object.assign(localStorage, values), values);
+  await page.reload();
+  await page.getByTestId('tab-metronome').waitFor();
+}
+
+export async function setWriteFailure(page: Page, isEnabled: boolean) {
+  await page.evaluate(
+    isEnabled => window.previewFaults.setWriteFailure(isEnabled),
+    isEnabled,
+  );
+}
+
+export async function emitInterruption(page: Page, cause: InterruptionCause) {
+  await page.evaluate(
+    cause => window.previewFaults.emitInterruption(cause),
+    cause,
+  );
+}
+
+export async function denyNotifications(page: Page) {
+  await page.evaluate(() => window.previewFaults.setPermissionDenied(true));
 }

@@ -2,23 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Session } from '@/domain/history/session';
 
-import { InMemoryStorage } from './InMemoryStorage';
 import {
   advanceTimers,
   pressControls,
   renderApp,
+  renderAppWithRecords,
   type RenderedApp,
 } from './renderApp';
-
-/** Launches the app on a store that has `records` under their keys. */
-export function renderAppWithRecords(records: Record<string, unknown>) {
-  const entries = Object.entries(records).map(
-    ([key, value]) => [key, JSON.stringify(value)] as const,
-  );
-  return renderApp({
-    storage: new InMemoryStorage(Object.fromEntries(entries)),
-  });
-}
 
 /** Launches again on what `app` has stored, as after a kill: the root's unmount writes nothing. */
 export function relaunchApp(app: RenderedApp) {
@@ -33,11 +23,12 @@ export async function playMetronome(app: RenderedApp, durationSec: number) {
   await pressControls('metronome-stop-button');
 }
 
-export const queryRows = () => screen.queryAllByTestId('history-session-row');
+export const querySessionRows = () =>
+  screen.queryAllByTestId('history-session-row');
 
 export async function openFirstSession() {
   await pressControls('tab-history');
-  fireEvent.press(queryRows()[0]!);
+  fireEvent.press(querySessionRows()[0]!);
   await advanceTimers(0);
 }
 

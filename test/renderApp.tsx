@@ -3,8 +3,10 @@ import { Profiler } from 'react';
 
 import { App } from '@/App';
 import { getApplication } from '@/application/Application';
+import type { Session } from '@/domain/history/session';
 
 import { createTestServices } from './createTestServices';
+import { InMemoryStorage } from './InMemoryStorage';
 
 const FRAME_MS = 17;
 
@@ -43,6 +45,16 @@ export async function renderApp(
 }
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+/** Launches the app on a store that has `records` under their keys. */
+export function renderAppWithRecords(records: Record<string, unknown>) {
+  const entries = Object.entries(records).map(
+    ([key, value]) => [key, JSON.stringify(value)] as const,
+  );
+  return renderApp({
+    storage: new InMemoryStorage(Object.fromEntries(entries)),
+  });
+}
 
 /** Runs the JS timers, frames and promises. The audio clock stands still. */
 export async function advanceTimers(durationMs: number) {
@@ -83,4 +95,14 @@ export async function pressTwiceBeforeRender(testId: string) {
 export function touchDisabledControl(testId: string) {
   expect(screen.getByTestId(testId)).toBeDisabled();
   fireEvent(screen.getByTestId(testId).parent!, 'touchStart');
+}
+
+/** Checks the whole text of each element, by test id. */
+export function expectTexts(expectedTexts: Record<string, string | RegExp>) {
+  for (const [testId, text] of Object.entries(expectedTexts))
+    expect(screen.getByTestId(testId)).toHaveTextContent(text);
+}
+
+export function readStoredSessions({ storage }: RenderedApp) {
+  return JSON.parse(storage.values.get('sessions') ?? '[]') as Session[];
 }

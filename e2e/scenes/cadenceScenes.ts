@@ -8,8 +8,12 @@ import {
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
 
-import { advanceAudioClock, openPlan, tapAlong } from '../cadenceActions';
-import { pressControls } from '../previewActions';
+import { advanceAudioClock, openPlan, tapCadence } from '../cadenceActions';
+import {
+  denyNotifications,
+  emitInterruption,
+  pressControls,
+} from '../previewActions';
 import type { Scene } from './Scene';
 
 const TIMED_PLAN = buildPlan({ mode: 'timed' });
@@ -59,10 +63,7 @@ function runPlan(plan: CadencePlan, positionSec: number, ...testIds: string[]) {
 function interruptRun(cause: InterruptionCause) {
   return async (page: Page) => {
     await runPlan(SIX_SET_PLAN, 600)(page);
-    await page.evaluate(
-      cause => window.previewFaults.emitInterruption(cause),
-      cause,
-    );
+    await emitInterruption(page, cause);
   };
 }
 
@@ -147,7 +148,7 @@ const sheetScenes: Scene[] = [
     name: 'cadence-finder-measured',
     arrange: async page => {
       await showPlan(buildPlan(), 'cadence-finder-button')(page);
-      await tapAlong(page, 160);
+      await tapCadence(page, 160);
     },
   },
 ];
@@ -187,7 +188,7 @@ const runScenes: Scene[] = [
     name: 'run-notification-hint',
     arrange: async page => {
       await openPlan(page, SIX_SET_PLAN);
-      await page.evaluate(() => window.previewFaults.setPermissionDenied(true));
+      await denyNotifications(page);
       await pressControls(page, 'cadence-start-button');
     },
   },

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  pressToast,
-  relaunchWithStore,
-  relaunchWithUnsavedSession,
-} from '../historyActions';
-import { pressControls } from '../previewActions';
+import { pressToast, relaunchWithUnsavedSession } from '../historyActions';
+import { pressControls, relaunchWithStore } from '../previewActions';
 import { SESSIONS } from './sampleSessions';
 import type { Scene } from './Scene';
 

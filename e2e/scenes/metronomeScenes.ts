@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { pressControls, typeNumber } from '../previewActions';
+import {
+  denyNotifications,
+  emitInterruption,
+  pressControls,
+  relaunchWithStore,
+  typeNumber,
+} from '../previewActions';
 import type { Scene } from './Scene';
 
 const START = 'metronome-start-button';
@@ -33,7 +39,7 @@ async function selectBeatCount(
   );
 }
 
-/** Pressing a control below the fold scrolls the screen. */
+/** Pressing a control outside the viewport scrolls the screen. */
 async function scrollToTop(page: Page) {
   await page
     .getByTestId('metronome-mode-regular')
@@ -190,13 +196,9 @@ const stateScenes: Scene[] = [
   {
     name: 'metronome-count-in',
     arrange: async page => {
-      await page.evaluate(() =>
-        localStorage.setItem(
-          'settings',
-          JSON.stringify({ countInMeasures: 2 }),
-        ),
-      );
-      await page.reload();
+      await relaunchWithStore(page, {
+        settings: JSON.stringify({ countInMeasures: 2 }),
+      });
       await typeNumber(page, 'metronome-bpm-input', '40');
       await pressControls(page, START);
     },
@@ -220,15 +222,13 @@ const stateScenes: Scene[] = [
     name: 'metronome-interrupted',
     arrange: async page => {
       await playUntilBeats(page);
-      await page.evaluate(() =>
-        window.previewFaults.emitInterruption('focusLoss'),
-      );
+      await emitInterruption(page, 'focusLoss');
     },
   },
   {
     name: 'metronome-notification-hint',
     arrange: async page => {
-      await page.evaluate(() => window.previewFaults.setPermissionDenied(true));
+      await denyNotifications(page);
       await pressControls(page, START);
     },
   },

@@ -7,12 +7,15 @@ import { createSampleData } from '@dev/sampleData/createSampleData';
 import {
   openFirstSession,
   pressToast,
-  relaunchWithStore,
   relaunchWithUnsavedSession,
   scrollToEnd,
-  setWriteFailure,
 } from '../historyActions';
-import { pressControls } from '../previewActions';
+import {
+  emitInterruption,
+  pressControls,
+  relaunchWithStore,
+  setWriteFailure,
+} from '../previewActions';
 import { SESSIONS } from './sampleSessions';
 import type { Scene } from './Scene';
 
@@ -218,9 +221,7 @@ const toastScenes: Scene[] = [
     name: 'toast-audio-failed',
     arrange: async page => {
       await pressControls(page, 'metronome-start-button');
-      await page.evaluate(() =>
-        window.previewFaults.emitInterruption('outputFailure'),
-      );
+      await emitInterruption(page, 'outputFailure');
     },
   },
   {

@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  expectTexts,
-  listClickTimesSec,
-  readStoredSessions,
+  listSoundTimesSec,
   renderCadence,
   renderRun,
 } from '@test/cadenceScreens';
 import { SIX_SET_PLAN } from '@test/playbackFixtures';
-import { pressControls, typeNumber } from '@test/renderApp';
+import {
+  expectTexts,
+  pressControls,
+  readStoredSessions,
+  typeNumber,
+} from '@test/renderApp';
 
 it('check 7: a 1 min timed run at 170 SPM plays with the screen locked and shows 170 steps', async () => {
   const app = await renderCadence();
@@ -21,7 +24,7 @@ it('check 7: a 1 min timed run at 170 SPM plays with the screen locked and shows
   await app.advanceClock(65);
   await app.setAppActive(true);
 
-  expect(listClickTimesSec(app, 'woodblock')).toHaveLength(170);
+  expect(listSoundTimesSec(app, 'woodblock')).toHaveLength(170);
   expect(app.clickEngine.isRunning).toBe(false);
   expectTexts({ 'summary-steps-value': '170' });
 });
@@ -41,7 +44,7 @@ it('check 8: two 30 s sets change from 160 to 175 SPM with a chime and make one 
   expectTexts({ 'run-spm-value': '175' });
   await app.advanceClock(30);
 
-  expect(listClickTimesSec(app, 'workChime')).toEqual([30]);
+  expect(listSoundTimesSec(app, 'workChime')).toEqual([30]);
   expectTexts({ 'summary-steps-value': '168' });
   await pressControls('summary-done-button', 'tab-history');
   expect(screen.getByTestId('history-session-row')).toHaveTextContent(
@@ -63,8 +66,8 @@ it('plays, ends and saves a plan with 600 s silent rests without a timer or a re
   app.clickEngine.advanceSec(1390);
   await Promise.resolve();
 
-  expect(listClickTimesSec(app, 'workChime')).toEqual([660, 1320]);
-  expect(listClickTimesSec(app, 'woodblock')).toHaveLength(3 * 164);
+  expect(listSoundTimesSec(app, 'workChime')).toEqual([660, 1320]);
+  expect(listSoundTimesSec(app, 'woodblock')).toHaveLength(3 * 164);
   expect(readStoredSessions(app)).toMatchObject([
     { activeSec: 1380, completed: true },
   ]);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   openFirstSession,
   playMetronome,
-  queryRows,
+  querySessionRows,
   typeNote,
 } from '@test/historyScreens';
 import { pressButton, pressControls, renderApp } from '@test/renderApp';
@@ -54,6 +54,6 @@ test('check 11: Session Detail shows a reflection, which is deleted with its ses
   await pressControls('detail-delete-button', 'dialog-confirm-button');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
-  expect(queryRows()).toHaveLength(0);
+  expect(querySessionRows()).toHaveLength(0);
   expect(app.storage.getString('reflections')).toBe('[]');
 });

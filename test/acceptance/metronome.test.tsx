@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import {
   BPM_INPUT,
-  listClickTimes,
+  listLayerTimesSec,
   pressInSheet,
   START,
   touchTapButton,
-} from '@test/metronomeActions';
+} from '@test/metronomeScreens';
 import {
   advanceTimers,
   pressControls,
@@ -112,6 +112,8 @@ it('check 6: plays 3 against 2 in each 2 s cycle, with both layers at its start'
   await pressControls(START);
   await app.advanceClock(4);
 
-  expect(listClickTimes(app, 'a')).toEqual([0, 0.667, 1.333, 2, 2.667, 3.333]);
-  expect(listClickTimes(app, 'b')).toEqual([0, 1, 2, 3]);
+  expect(listLayerTimesSec(app, 'a')).toEqual([
+    0, 0.667, 1.333, 2, 2.667, 3.333,
+  ]);
+  expect(listLayerTimesSec(app, 'b')).toEqual([0, 1, 2, 3]);
 });

@@ -34,14 +34,14 @@ export function getWeekCenterX(weekIndex: number): number {
   return (weekIndex + 0.5) * WEEK_WIDTH;
 }
 
-/** The index of the equal part of `length` that holds `position`, clamped to the parts. */
-export function getPartIndex(
+/** The index of the bin that holds `position`, of `binCount` equal bins over `length`. It is clamped. */
+export function getBinIndex(
   position: number,
   length: number,
-  partCount: number,
+  binCount: number,
 ): number {
-  const index = Math.floor((position / length) * partCount);
-  return Math.min(partCount - 1, Math.max(0, index));
+  const index = Math.floor((position / length) * binCount);
+  return Math.min(binCount - 1, Math.max(0, index));
 }
 
 /** The weeks that start in another month than the week before them. */

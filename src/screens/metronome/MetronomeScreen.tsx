@@ -31,7 +31,7 @@ import { SwingOption } from './components/SwingOption';
 import { TempoDial } from './components/TempoDial';
 import { TransportControls } from './components/TransportControls';
 import { describePreset } from './describePreset';
-import { useMetronomeConfig } from './hooks/useMetronomeConfig';
+import { useMetronomeConfig } from './useMetronomeConfig';
 
 const MODE_PANELS: Record<MetronomeMode, ComponentType | null> = {
   regular: null,

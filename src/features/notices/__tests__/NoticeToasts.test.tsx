@@ -5,13 +5,17 @@ import { buildSession } from '@test/buildSession';
 import {
   openFirstSession,
   playMetronome,
-  queryRows,
+  querySessionRows,
   readHistory,
   relaunchApp,
-  renderAppWithRecords,
   typeNote,
 } from '@test/historyScreens';
-import { pressButton, pressControls, renderApp } from '@test/renderApp';
+import {
+  pressButton,
+  pressControls,
+  renderApp,
+  renderAppWithRecords,
+} from '@test/renderApp';
 
 const querySnackbar = () => screen.queryByTestId('toast-session-saved');
 
@@ -152,7 +156,7 @@ describe('a failed save', () => {
 
     await pressControls('tab-history');
 
-    expect(queryRows()[0]).toHaveTextContent(/Not saved/);
+    expect(querySessionRows()[0]).toHaveTextContent(/Not saved/);
     expect(screen.getByTestId('history-heatmap-value')).toHaveTextContent(
       '0 min',
     );
@@ -179,7 +183,7 @@ test('the launch after a kill says that the session was recovered, and lists it 
 
   expect(screen.getByText('Session recovered')).toBeOnTheScreen();
   await pressControls('tab-history');
-  expect(queryRows()[0]).toHaveTextContent(/0:10.*Interrupted/);
+  expect(querySessionRows()[0]).toHaveTextContent(/0:10.*Interrupted/);
 });
 
 test('an audio failure is reported', async () => {

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  expectTexts,
-  listClickTimesSec,
-  renderCadence,
-} from '@test/cadenceScreens';
+import { listSoundTimesSec, renderCadence } from '@test/cadenceScreens';
 import {
   CADENCE_RAMP_PLAN,
   ONE_MINUTE_PLAN,
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
-import { pressButton, pressControls, type RenderedApp } from '@test/renderApp';
+import {
+  expectTexts,
+  pressButton,
+  pressControls,
+  type RenderedApp,
+} from '@test/renderApp';
 
 const pressOption = (testId: string) =>
   pressControls('cadence-options-button', testId, 'sheet-close-button');
@@ -48,7 +49,7 @@ it('ticks before a rest ends by default, and shows a chip for it', async () => {
   await pressControls('cadence-start-button');
   await app.advanceClock(271);
 
-  expect(listClickTimesSec(app, 'restEndTick')).toEqual([267, 268, 269]);
+  expect(listSoundTimesSec(app, 'restEndTick')).toEqual([267, 268, 269]);
 });
 
 it('plays no rest-end tick once the option is off', async () => {
@@ -58,7 +59,7 @@ it('plays no rest-end tick once the option is off', async () => {
   await pressControls('cadence-start-button');
   await app.advanceClock(271);
 
-  expect(listClickTimesSec(app, 'restEndTick')).toEqual([]);
+  expect(listSoundTimesSec(app, 'restEndTick')).toEqual([]);
 });
 
 it('counts down before the run, outside its totals', async () => {

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { expectTexts, renderCadence } from '@test/cadenceScreens';
+import { renderCadence } from '@test/cadenceScreens';
 import {
   CADENCE_RAMP_PLAN,
   ONE_MINUTE_PLAN,
   SIX_SET_PLAN,
 } from '@test/playbackFixtures';
 import {
+  expectTexts,
   pressButton,
   pressControls,
   touchDisabledControl,

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { expectTexts, renderCadence } from '@test/cadenceScreens';
+import { renderCadence } from '@test/cadenceScreens';
 import { buildCustomPlan, TWO_SET_PLAN } from '@test/playbackFixtures';
-import { pressButton, pressControls } from '@test/renderApp';
+import { expectTexts, pressButton, pressControls } from '@test/renderApp';
 
 const listShownSpms = () =>
   screen

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CADENCE_RANGES } from '@/domain/cadence/cadencePlan';
-import { validateCadencePlan } from '@/domain/cadence/validateCadencePlan';
 import { useLocale } from '@/hooks/useLocale';
 import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
 import { INTEGER_FORMAT, type NumberFormat } from '@/ui/numberFormats';
@@ -12,7 +11,7 @@ import { Stepper } from '@/ui/Stepper';
 export function DurationStepper(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
-  const { plan, updatePlan } = useCurrentPlan();
+  const { plan, updatePlan, isFieldInvalid } = useCurrentPlan();
   const minutesFormat: NumberFormat = {
     ...INTEGER_FORMAT,
     // A ramp's minimum duration can end on a half minute.
@@ -29,9 +28,7 @@ export function DurationStepper(): ReactElement {
       range={CADENCE_RANGES.durationSec}
       step={60}
       format={minutesFormat}
-      isInvalid={validateCadencePlan(plan).some(
-        ({ field }) => field === 'durationSec',
-      )}
+      isInvalid={isFieldInvalid('durationSec')}
       onChange={durationSec => updatePlan({ durationSec })}
       testID="cadence-duration"
     />

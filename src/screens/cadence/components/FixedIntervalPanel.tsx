@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { CADENCE_RANGES } from '@/domain/cadence/cadencePlan';
 import { suggestRestCueSpm } from '@/domain/cadence/cadenceSuggestions';
-import { validateCadencePlan } from '@/domain/cadence/validateCadencePlan';
 import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
 import { Card } from '@/ui/Card';
 import { FieldGrid } from '@/ui/FieldGrid';
@@ -20,7 +19,7 @@ const REST_SOUNDS = ['silent', 'cue'] as const;
 
 export function FixedIntervalPanel(): ReactElement {
   const { t } = useTranslation();
-  const { plan, updatePlan } = useCurrentPlan();
+  const { plan, updatePlan, isFieldInvalid } = useCurrentPlan();
   return (
     <Card className="gap-2.5 py-3.5">
       <FieldGrid>
@@ -78,9 +77,7 @@ export function FixedIntervalPanel(): ReactElement {
             label={t('cadence.fixedInterval.cueSpm')}
             value={plan.restCueSpm}
             range={CADENCE_RANGES.restCueSpm}
-            isInvalid={validateCadencePlan(plan).some(
-              ({ field }) => field === 'restCueSpm',
-            )}
+            isInvalid={isFieldInvalid('restCueSpm')}
             onChange={restCueSpm => updatePlan({ restCueSpm })}
             testID="cadence-rest-cue"
           />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CADENCE_RANGES } from '@/domain/cadence/cadencePlan';
-import { validateCadencePlan } from '@/domain/cadence/validateCadencePlan';
 import { useCurrentPlan } from '@/screens/cadence/useCurrentPlan';
 import { Card } from '@/ui/Card';
 import { FieldGrid } from '@/ui/FieldGrid';
@@ -13,7 +12,7 @@ import { PlanError } from './PlanError';
 
 export function RampPanel(): ReactElement {
   const { t } = useTranslation();
-  const { plan, updatePlan } = useCurrentPlan();
+  const { plan, updatePlan, isFieldInvalid } = useCurrentPlan();
   return (
     <Card className="gap-2.5 py-4">
       <FieldGrid>
@@ -21,9 +20,7 @@ export function RampPanel(): ReactElement {
           label={t('cadence.ramp.endSpm')}
           value={plan.rampEndSpm}
           range={CADENCE_RANGES.spm}
-          isInvalid={validateCadencePlan(plan).some(
-            ({ field }) => field === 'rampEndSpm',
-          )}
+          isInvalid={isFieldInvalid('rampEndSpm')}
           onChange={rampEndSpm => updatePlan({ rampEndSpm })}
           testID="cadence-ramp-end"
         />

@@ -10,12 +10,13 @@ import {
   buildRun,
   buildSession,
 } from '@test/buildSession';
+import { playMetronome, querySessionRows } from '@test/historyScreens';
 import {
-  playMetronome,
-  queryRows,
+  advanceTimers,
+  expectTexts,
+  pressControls,
   renderAppWithRecords,
-} from '@test/historyScreens';
-import { advanceTimers, pressControls } from '@test/renderApp';
+} from '@test/renderApp';
 
 /** Makes each week 10 points wide, and each of the heatmap's days 10 points high. */
 const CHART_WIDTH = 260;
@@ -49,10 +50,6 @@ async function touchChart(
   );
 }
 
-function expectText(testId: string, text: string | RegExp) {
-  expect(screen.getByTestId(testId)).toHaveTextContent(text);
-}
-
 describe('the session list', () => {
   test('groups the sessions by day, with the total of each day', async () => {
     await renderHistory({
@@ -84,8 +81,8 @@ describe('the session list', () => {
   test('renders only the first rows of a long history', async () => {
     await renderHistory({ sessions: buildDailySessions('2024-01-01', 1000) });
 
-    expect(queryRows().length).toBeGreaterThan(0);
-    expect(queryRows().length).toBeLessThan(20);
+    expect(querySessionRows().length).toBeGreaterThan(0);
+    expect(querySessionRows().length).toBeLessThan(20);
   });
 
   test('does not render a session saved on another tab until History is shown again', async () => {
@@ -99,7 +96,7 @@ describe('the session list', () => {
     ).toBeNull();
 
     await pressControls('tab-history');
-    expect(queryRows()).toHaveLength(1);
+    expect(querySessionRows()).toHaveLength(1);
   });
 
   test('offers to open a tool while it is empty', async () => {
@@ -122,9 +119,11 @@ describe('the filter', () => {
 
     await pressControls('history-filter-cadence');
 
-    expect(queryRows()).toHaveLength(1);
-    expectText('history-heatmap-value', '5 min');
-    expectText('history-current-streak-value', '2');
+    expect(querySessionRows()).toHaveLength(1);
+    expectTexts({
+      'history-heatmap-value': '5 min',
+      'history-current-streak-value': '2',
+    });
   });
 
   test('has its own empty state when nothing matches', async () => {
@@ -143,13 +142,15 @@ describe('today', () => {
     const app = await renderAppWithRecords({ sessions });
     app.clock.setDate(new Date(2027, 0, 13, 23, 59, 59));
     await pressControls('tab-history');
-    expectText('history-current-streak-value', '3');
+    expectTexts({ 'history-current-streak-value': '3' });
 
     app.clock.advanceMs(1000);
     await advanceTimers(1000);
 
-    expectText('history-current-streak-value', '0');
-    expectText('history-longest-streak-value', '3');
+    expectTexts({
+      'history-current-streak-value': '0',
+      'history-longest-streak-value': '3',
+    });
   });
 
   test('is read again when the app returns to the foreground', async () => {
@@ -159,7 +160,7 @@ describe('today', () => {
 
     await app.setAppActive(true);
 
-    expectText('history-current-streak-value', '0');
+    expectTexts({ 'history-current-streak-value': '0' });
   });
 });
 
@@ -176,8 +177,10 @@ describe('the heatmap', () => {
 
       await touchChart('history-heatmap', gestureType, { x: 245, y: 15 });
 
-      expectText('history-heatmap-title', 'Tue, January 5');
-      expectText('history-heatmap-value', '10 min');
+      expectTexts({
+        'history-heatmap-title': 'Tue, January 5',
+        'history-heatmap-value': '10 min',
+      });
     },
   );
 
@@ -204,8 +207,10 @@ describe('Progress', () => {
   test("starts on this week's minutes and cadence", async () => {
     await renderHistory({ sessions }, 'progress');
 
-    expectText('history-minutes-value', '15');
-    expectText('history-cadence-value', '170');
+    expectTexts({
+      'history-minutes-value': '15',
+      'history-cadence-value': '170',
+    });
     expect(screen.getByText('+7.5 SPM')).toBeOnTheScreen();
   });
 
@@ -214,8 +219,10 @@ describe('Progress', () => {
 
     await touchChart('history-minutes-chart', 'tap', { x: 235, y: 50 });
 
-    expectText('history-minutes-week', 'Dec 28 – Jan 3');
-    expectText('history-minutes-value', '30');
+    expectTexts({
+      'history-minutes-week': 'Dec 28 – Jan 3',
+      'history-minutes-value': '30',
+    });
   });
 
   test('says that a pressed week has no run', async () => {
@@ -223,7 +230,7 @@ describe('Progress', () => {
 
     await touchChart('history-cadence-chart', 'tap', { x: 245, y: 50 });
 
-    expectText('history-cadence-value', 'No run');
+    expectTexts({ 'history-cadence-value': 'No run' });
   });
 });
 
@@ -236,16 +243,16 @@ describe('Bests', () => {
 
     await pressControls('history-longestSession-button');
 
-    expectText('detail-duration-value', '52:10');
+    expectTexts({ 'detail-duration-value': '52:10' });
   });
 
   test('gives a card without a session its own text', async () => {
     await renderHistory({ sessions: [buildSession()] }, 'bests');
 
     expect(
-      screen.getByText('Go for a run to set your first cadence record.'),
+      screen.getByText('Go for a run to set your first personal best.'),
     ).toBeOnTheScreen();
-    expectText('history-mostBeats-value', '120');
+    expectTexts({ 'history-mostBeats-value': '120' });
   });
 });
 

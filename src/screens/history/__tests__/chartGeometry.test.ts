@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {
   calculateAxisTicks,
-  getPartIndex,
+  getBinIndex,
   listMonthStarts,
 } from '../chartGeometry';
 
@@ -28,8 +28,8 @@ test('an axis covers its values with two to five ticks', () => {
   );
 });
 
-test('a drag past either edge stays on the outermost part', () => {
-  expect([-20, 0, 55, 100, 130].map(x => getPartIndex(x, 100, 10))).toEqual([
+test('a drag past either edge stays on the outermost bin', () => {
+  expect([-20, 0, 55, 100, 130].map(x => getBinIndex(x, 100, 10))).toEqual([
     0, 0, 5, 9, 9,
   ]);
 });

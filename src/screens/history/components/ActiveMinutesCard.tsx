@@ -77,7 +77,7 @@ export function ActiveMinutesCard({
       }
       unit={t('history.progress.activeTime.unit')}
       ticks={ticks}
-      facts={[
+      statistics={[
         {
           label: t('history.progress.activeTime.average'),
           value: formatMinutes(summary.averageSec),

@@ -44,13 +44,13 @@ export function CadenceTrendCard({
   );
   const unit = t('common.rateUnits.cadence');
   const sign = changeSpm > 0 ? '+' : '';
-  const changeFact = {
+  const changeStatistic = {
     label: t('history.progress.cadence.change', {
       date: formatDate(parseISO(firstWeek.startDate), 'dayMonthShort'),
     }),
     value: `${sign}${formatNumber(changeSpm)} ${unit}`,
   };
-  const bestFact = {
+  const bestStatistic = {
     label: t('history.progress.cadence.best'),
     value: `${formatNumber(maxSpm)} ${unit}`,
   };
@@ -67,7 +67,9 @@ export function CadenceTrendCard({
       }
       unit={selectedWeek ? unit : ''}
       ticks={ticks}
-      facts={runWeeks.length > 1 ? [changeFact, bestFact] : [bestFact]}
+      statistics={
+        runWeeks.length > 1 ? [changeStatistic, bestStatistic] : [bestStatistic]
+      }
       testID="history-cadence"
     >
       <CadenceLine

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampToRange } from '@/domain/integerRange';
-import { getPartIndex } from '@/screens/history/chartGeometry';
+import { getBinIndex } from '@/screens/history/chartGeometry';
 import { useServices } from '@/services/ServicesContext';
 import { getAdjustableProps } from '@/ui/getAdjustableProps';
 
@@ -47,8 +47,8 @@ export function ChartScrubber({
   };
   const selectPoint = ({ x, y }: { x: number; y: number }): void =>
     selectIndex(
-      getPartIndex(x, width, Math.ceil(itemCount / rowCount)) * rowCount +
-        getPartIndex(y, width / aspectRatio, rowCount),
+      getBinIndex(x, width, Math.ceil(itemCount / rowCount)) * rowCount +
+        getBinIndex(y, width / aspectRatio, rowCount),
     );
 
   const gesture = Gesture.Race(

@@ -28,7 +28,7 @@ type WeeklyChartCardProps = {
   unit: string;
   ticks: number[];
   /** Figures of the whole period. */
-  facts: { label: string; value: string }[];
+  statistics: { label: string; value: string }[];
   /** The SVG elements of the series. */
   children: ReactNode;
   testID: string;
@@ -42,7 +42,7 @@ export function WeeklyChartCard({
   value,
   unit,
   ticks,
-  facts,
+  statistics,
   children,
   testID,
 }: WeeklyChartCardProps): ReactElement {
@@ -107,12 +107,12 @@ export function WeeklyChartCard({
       </View>
       <Separator />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
-        {facts.map(fact => (
-          <View key={fact.label} accessible className="min-w-[45%] grow">
+        {statistics.map(statistic => (
+          <View key={statistic.label} accessible className="min-w-[45%] grow">
             <Text variant="caption" color="muted">
-              {fact.label}
+              {statistic.label}
             </Text>
-            <Text variant="row">{fact.value}</Text>
+            <Text variant="row">{statistic.value}</Text>
           </View>
         ))}
       </View>

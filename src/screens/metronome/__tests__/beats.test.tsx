@@ -2,10 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   isLit,
-  listClickTimes,
+  listLayerTimesSec,
   pressInSheet,
   START,
-} from '@test/metronomeActions';
+} from '@test/metronomeScreens';
 import { advanceTimers, pressControls, renderApp } from '@test/renderApp';
 
 /** The beat row as screen readers read it, with each level's initial: "anmn". */
@@ -32,7 +32,7 @@ it('silences a muted beat and its subdivision, and still counts it', async () =>
   );
   await pressControls('metronome-beat-2-button', START);
   await app.advanceClock(2);
-  expect(listClickTimes(app)).toEqual([0, 0.25, 1, 1.25, 1.5, 1.75]);
+  expect(listLayerTimesSec(app)).toEqual([0, 0.25, 1, 1.25, 1.5, 1.75]);
   expect(screen.getByTestId('metronome-beats-value')).toHaveTextContent('4');
 });
 

@@ -3,15 +3,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   BPM_INPUT,
   isLit,
-  listClickTimes,
-  listSessions,
+  listLayerTimesSec,
   pressInSheet,
   START,
   STOP,
-} from '@test/metronomeActions';
+} from '@test/metronomeScreens';
 import {
   advanceTimers,
   pressControls,
+  readStoredSessions,
   renderApp,
   touchDisabledControl,
   typeNumber,
@@ -35,7 +35,9 @@ it('saves the session and stops when the mode changes', async () => {
   await app.advanceClock(6);
   await pressControls('metronome-mode-poly');
   expect(screen.getByTestId(START)).toBeOnTheScreen();
-  expect(listSessions(app)).toMatchObject([{ mode: 'regular', activeSec: 6 }]);
+  expect(readStoredSessions(app)).toMatchObject([
+    { mode: 'regular', activeSec: 6 },
+  ]);
 });
 
 describe('a ramp from 100 to 140 BPM by 5 every 4 measures', () => {
@@ -146,8 +148,8 @@ describe('Poly Rhythm', () => {
       START,
     );
     await app.advanceClock(2);
-    expect(listClickTimes(app, 'a')).toEqual([]);
-    expect(listClickTimes(app, 'b')).toEqual([0, 1]);
+    expect(listLayerTimesSec(app, 'a')).toEqual([]);
+    expect(listLayerTimesSec(app, 'b')).toEqual([0, 1]);
   });
 
   it('lights the click that is heard in its own lane', async () => {
@@ -194,7 +196,9 @@ describe('a loop of 2 measures with a 3 s fermata and 3 repeats', () => {
     await pressControls(START);
     await app.advanceClock(20);
     expect(screen.getByTestId(START)).toBeOnTheScreen();
-    expect(listSessions(app)).toMatchObject([{ activeSec: 18, beats: 24 }]);
+    expect(readStoredSessions(app)).toMatchObject([
+      { activeSec: 18, beats: 24 },
+    ]);
   });
 
   it('plays past the repeat count when it is endless', async () => {

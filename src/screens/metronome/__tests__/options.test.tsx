@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import {
   isLit,
-  listClickTimes,
-  listSessions,
+  listLayerTimesSec,
   pressInSheet,
   START,
-} from '@test/metronomeActions';
+} from '@test/metronomeScreens';
 import {
   advanceTimers,
   pressControls,
+  readStoredSessions,
   renderApp,
   typeNumber,
 } from '@test/renderApp';
@@ -23,7 +23,7 @@ it('ends at 16 s with 32 beats when set to stop after 8 measures', async () => {
   await pressInSheet();
   await pressControls(START);
   await app.advanceClock(20);
-  expect(listSessions(app)).toMatchObject([{ activeSec: 16, beats: 32 }]);
+  expect(readStoredSessions(app)).toMatchObject([{ activeSec: 16, beats: 32 }]);
 });
 
 describe('the gap trainer with 2 measures on and 1 off', () => {
@@ -37,7 +37,7 @@ describe('the gap trainer with 2 measures on and 1 off', () => {
   it('is silent from 4 s to 6 s and keeps counting', async () => {
     const app = await startGapTrainer();
     await app.advanceClock(6);
-    expect(listClickTimes(app).at(-1)).toBe(3.5);
+    expect(listLayerTimesSec(app).at(-1)).toBe(3.5);
     expect(screen.getByTestId('metronome-beats-value')).toHaveTextContent('12');
   });
 
@@ -59,7 +59,7 @@ it('puts the offbeat at 0.335 s with 67% swing in eighths', async () => {
   await pressInSheet(OPTIONS, 'metronome-swing-switch');
   await pressControls(START);
   await app.advanceClock(0.6);
-  expect(listClickTimes(app)).toEqual([0, 0.335, 0.5]);
+  expect(listLayerTimesSec(app)).toEqual([0, 0.335, 0.5]);
 });
 
 it('shows a chip for each option that has an effect', async () => {

@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { BPM_INPUT, pressInSheet, START, STOP } from '@test/metronomeScreens';
 import {
-  BPM_INPUT,
-  listSessions,
-  pressInSheet,
-  START,
-  STOP,
-} from '@test/metronomeActions';
-import { pressControls, renderApp, typeNumber } from '@test/renderApp';
+  pressControls,
+  readStoredSessions,
+  renderApp,
+  typeNumber,
+} from '@test/renderApp';
 
 it('does not read the sessions for its first render', async () => {
   const { storage } = await renderApp();
@@ -72,7 +71,7 @@ describe('a double tap', () => {
     await app.advanceClock(6);
     await pressControls(STOP, START);
     expect(app.clickEngine.isRunning).toBe(false);
-    expect(listSessions(app)).toHaveLength(1);
+    expect(readStoredSessions(app)).toHaveLength(1);
   });
 });
 
@@ -97,7 +96,7 @@ describe('after an interruption', () => {
     await pressControls('metronome-resume-button');
     await app.advanceClock(4);
     await pressControls(STOP);
-    expect(listSessions(app)).toMatchObject([
+    expect(readStoredSessions(app)).toMatchObject([
       { activeSec: 10, completed: true },
     ]);
   });
@@ -106,7 +105,7 @@ describe('after an interruption', () => {
     const app = await playUntilInterrupted();
     await pressControls(STOP);
     expect(screen.getByTestId(START)).toBeOnTheScreen();
-    expect(listSessions(app)).toMatchObject([
+    expect(readStoredSessions(app)).toMatchObject([
       { activeSec: 6, completed: false },
     ]);
   });

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   BPM_INPUT,
-  listClickTimes,
+  listLayerTimesSec,
   START,
   touchTapButton,
-} from '@test/metronomeActions';
+} from '@test/metronomeScreens';
 import {
   advanceTimers,
   pressControls,
@@ -16,17 +16,20 @@ import {
 const TAP = 'metronome-tap-button';
 
 describe('a typed tempo', () => {
-  it('is rounded when it has a decimal, and ignored when it is no number', async () => {
+  it.each([
+    ['120.6', '121'],
+    ['90,6', '91'],
+  ])('of %s is rounded to %s', async (text, expectedBpm) => {
     await renderApp();
-    for (const [text, expectedBpm] of [
-      ['120.6', '121'],
-      ['90,6', '91'],
-      ['', '91'],
-      ['abc', '91'],
-    ] as const) {
-      typeNumber(BPM_INPUT, text);
-      expect(screen.getByTestId(BPM_INPUT)).toHaveDisplayValue(expectedBpm);
-    }
+    typeNumber(BPM_INPUT, text);
+    expect(screen.getByTestId(BPM_INPUT)).toHaveDisplayValue(expectedBpm);
+  });
+
+  it.each(['', 'abc'])('of "%s" is ignored', async text => {
+    await renderApp();
+    typeNumber(BPM_INPUT, '91');
+    typeNumber(BPM_INPUT, text);
+    expect(screen.getByTestId(BPM_INPUT)).toHaveDisplayValue('91');
   });
 
   it('is clamped on blur and not per keystroke', async () => {
@@ -42,7 +45,7 @@ describe('a typed tempo', () => {
     fireEvent.changeText(screen.getByTestId(BPM_INPUT), '60');
     await pressControls(START);
     await app.advanceClock(3);
-    expect(listClickTimes(app)).toEqual([0, 1, 2]);
+    expect(listLayerTimesSec(app)).toEqual([0, 1, 2]);
   });
 
   it('applies from the next beat while playing', async () => {
@@ -52,7 +55,7 @@ describe('a typed tempo', () => {
     await app.advanceClock(1.3);
     typeNumber(BPM_INPUT, '120');
     await app.advanceClock(2);
-    expect(listClickTimes(app)).toEqual([0, 1, 2, 2.5, 3]);
+    expect(listLayerTimesSec(app)).toEqual([0, 1, 2, 2.5, 3]);
   });
 });
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { resizeAccents } from '@/domain/metronome/accentEditing';
 import { METRONOME_RANGES } from '@/domain/metronome/metronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { Button } from '@/ui/Button';
 
 const BEAT_COUNTS = Array.from(

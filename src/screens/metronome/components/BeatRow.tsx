@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { cycleAccent, resizeAccents } from '@/domain/metronome/accentEditing';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { useServices } from '@/services/ServicesContext';
 
 import { BeatCell } from './BeatCell';

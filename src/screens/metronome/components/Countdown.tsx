@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useMetronomePlayback } from '@/screens/metronome/useMetronomePlayback';
 import { Text } from '@/ui/Text';
 
 /** The beats left of the count-in, or the seconds left of a fermata, for the center of the dial. */

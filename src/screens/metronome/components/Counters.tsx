@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
-import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useMetronomePlayback } from '@/screens/metronome/useMetronomePlayback';
 
 import { InlineValue } from './InlineValue';
 

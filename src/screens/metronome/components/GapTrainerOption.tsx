@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { METRONOME_RANGES } from '@/domain/metronome/metronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { OPTION_ICONS } from '@/screens/metronome/optionIcons';
 import { Card } from '@/ui/Card';
 import { FieldGrid } from '@/ui/FieldGrid';

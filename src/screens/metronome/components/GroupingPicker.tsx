@@ -8,7 +8,7 @@ import {
   matchesGrouping,
 } from '@/domain/metronome/accentEditing';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { Chip } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 

@@ -7,8 +7,8 @@ import {
   supportsMeasureLimit,
 } from '@/domain/metronome/practiceOptions';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
-import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
+import { useMetronomePlayback } from '@/screens/metronome/useMetronomePlayback';
 import { OPTION_ICONS } from '@/screens/metronome/optionIcons';
 import { Card } from '@/ui/Card';
 import { Stepper } from '@/ui/Stepper';

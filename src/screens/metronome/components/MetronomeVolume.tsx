@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { VolumeSlider } from '@/components/VolumeSlider';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 
 export function MetronomeVolume(): ReactElement {
   const { updateCurrent } = useApplication().metronomeConfigs;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { buildModePatch } from '@/domain/metronome/configEditing';
 import { METRONOME_MODES } from '@/domain/metronome/metronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
 export function ModeSelector(): ReactElement {

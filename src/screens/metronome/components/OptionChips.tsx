@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { listActiveOptions } from '@/domain/metronome/practiceOptions';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { OPTION_ICONS } from '@/screens/metronome/optionIcons';
 import { OptionChipRow } from '@/ui/OptionChipRow';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { POLY_LAYERS, type PolyLayer } from '@/screens/metronome/polyLayers';
 import { Text } from '@/ui/Text';
 

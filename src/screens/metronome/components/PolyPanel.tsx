@@ -8,7 +8,7 @@ import { getLayerBSoundId } from '@/domain/metronome/getLayerBSoundId';
 import { METRONOME_RANGES } from '@/domain/metronome/metronomeConfig';
 import { SoundPickerSheet } from '@/features/soundPicker/SoundPickerSheet';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { POLY_LAYERS, type PolyLayer } from '@/screens/metronome/polyLayers';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

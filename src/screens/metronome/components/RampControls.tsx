@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useMetronomePlayback } from '@/screens/metronome/useMetronomePlayback';
 import { Button } from '@/ui/Button';
 
 /** For a ramp that is playing or paused. */

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useApplication } from '@/hooks/useApplication';
 import { useForegroundStore } from '@/hooks/useForegroundStore';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SoundTile } from '@/features/soundPicker/SoundTile';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { Sheet } from '@/ui/Sheet';
 import { Tile } from '@/ui/Tile';
 

@@ -8,7 +8,7 @@ import {
   type Subdivision,
 } from '@/domain/metronome/metronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 

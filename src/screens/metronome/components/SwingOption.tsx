@@ -7,7 +7,7 @@ import {
   supportsSwing,
 } from '@/domain/metronome/practiceOptions';
 import { useApplication } from '@/hooks/useApplication';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import { OPTION_ICONS } from '@/screens/metronome/optionIcons';
 import { Card } from '@/ui/Card';
 import { Stepper } from '@/ui/Stepper';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
-import { useIsRampActive } from '@/screens/metronome/hooks/useMetronomePlayback';
-import { useTapTempo } from '@/screens/metronome/hooks/useTapTempo';
+import { useIsRampActive } from '@/screens/metronome/useMetronomePlayback';
+import { useTapTempo } from '@/screens/metronome/useTapTempo';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';

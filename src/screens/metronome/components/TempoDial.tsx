@@ -7,12 +7,12 @@ import { METRONOME_RANGES } from '@/domain/metronome/metronomeConfig';
 import { isTempoRampMode } from '@/domain/metronome/tempoRamp';
 import { validateMetronomeConfig } from '@/domain/metronome/validateMetronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
-import { useDialCaption } from '@/screens/metronome/hooks/useDialCaption';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
+import { useDialCaption } from '@/screens/metronome/useDialCaption';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
 import {
   useIsRampActive,
   useMetronomePlayback,
-} from '@/screens/metronome/hooks/useMetronomePlayback';
+} from '@/screens/metronome/useMetronomePlayback';
 
 import { Countdown } from './Countdown';
 

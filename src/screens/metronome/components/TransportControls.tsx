@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { validateMetronomeConfig } from '@/domain/metronome/validateMetronomeConfig';
 import { useApplication } from '@/hooks/useApplication';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
-import { useMetronomeConfig } from '@/screens/metronome/hooks/useMetronomeConfig';
-import { useMetronomePlayback } from '@/screens/metronome/hooks/useMetronomePlayback';
+import { useMetronomeConfig } from '@/screens/metronome/useMetronomeConfig';
+import { useMetronomePlayback } from '@/screens/metronome/useMetronomePlayback';
 import { Button } from '@/ui/Button';
 import { commitPendingInput } from '@/ui/pendingInput';
 

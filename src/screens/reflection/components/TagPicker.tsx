@@ -40,8 +40,8 @@ export function TagPicker({
   const sessions = useHistory(state => state.sessions);
   const reflections = useHistory(state => state.reflections);
   const [isTyping, setIsTyping] = useState(false);
-  // A tag that is switched off stays on offer, in its place.
-  const [offeredTags, setOfferedTags] = useState(() =>
+  // A deselected tag stays in the list, at the same index.
+  const [listedTags, setListedTags] = useState(() =>
     normalizeTags([
       ...t(`reflection.suggestedTags.${tool}`, { returnObjects: true }),
       ...listRecentTags(sessions, reflections, tool),
@@ -59,7 +59,7 @@ export function TagPicker({
   const confirmTypedTags = (): void => {
     if (hasError) return;
     const tags = listDraftTags(draft);
-    setOfferedTags(normalizeTags([...offeredTags, ...tags]));
+    setListedTags(normalizeTags([...listedTags, ...tags]));
     onChange({ tags, typedTags: '' });
     setIsTyping(false);
   };
@@ -70,7 +70,7 @@ export function TagPicker({
         {t('reflection.tags')}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
-        {offeredTags.map(tag => (
+        {listedTags.map(tag => (
           <Chip
             key={tag}
             role="checkbox"

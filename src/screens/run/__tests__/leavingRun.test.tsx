@@ -2,17 +2,15 @@ import { render, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
 
 import { App } from '@/App';
-import {
-  expectTexts,
-  readStoredSessions,
-  renderRun,
-} from '@test/cadenceScreens';
+import { renderRun } from '@test/cadenceScreens';
 import { ONE_MINUTE_PLAN, SIX_SET_PLAN } from '@test/playbackFixtures';
 import { pressBackButton } from '@test/pressBackButton';
 import {
   advanceTimers,
+  expectTexts,
   pressButton,
   pressControls,
+  readStoredSessions,
   type RenderedApp,
 } from '@test/renderApp';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { expectTexts, renderCadence, renderRun } from '@test/cadenceScreens';
+import { renderCadence, renderRun } from '@test/cadenceScreens';
 import {
   buildPlan,
   CADENCE_RAMP_PLAN,
@@ -8,7 +8,12 @@ import {
   SIX_SET_PLAN,
   TWO_SET_PLAN,
 } from '@test/playbackFixtures';
-import { advanceTimers, pressButton, pressControls } from '@test/renderApp';
+import {
+  advanceTimers,
+  expectTexts,
+  pressButton,
+  pressControls,
+} from '@test/renderApp';
 
 describe('display', () => {
   it('shows the set, times, steps and next phase during work', async () => {

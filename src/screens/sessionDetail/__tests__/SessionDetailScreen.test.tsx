@@ -5,7 +5,7 @@ import { DEFAULT_METRONOME_CONFIG } from '@/domain/metronome/metronomeConfig';
 import { buildReflection, buildRun, buildSession } from '@test/buildSession';
 import {
   openFirstSession,
-  queryRows,
+  querySessionRows,
   readHistory,
   renderSessionDetail,
 } from '@test/historyScreens';
@@ -124,6 +124,6 @@ describe('deleting', () => {
     await pressControls('detail-delete-button', 'dialog-confirm-button');
 
     expect(screen.getByTestId('history-screen')).toBeOnTheScreen();
-    expect(queryRows()).toHaveLength(0);
+    expect(querySessionRows()).toHaveLength(0);
   });
 });

@@ -3,9 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { DEFAULT_CADENCE_PLAN } from '@/domain/cadence/cadencePlan';
 import { buildRun } from '@test/buildSession';
 import { renderRun } from '@test/cadenceScreens';
-import { readHistory, renderAppWithRecords } from '@test/historyScreens';
+import { readHistory } from '@test/historyScreens';
 import { buildPlan, SIX_SET_PLAN } from '@test/playbackFixtures';
-import { pressControls, type RenderedApp } from '@test/renderApp';
+import {
+  pressControls,
+  renderAppWithRecords,
+  type RenderedApp,
+} from '@test/renderApp';
 
 const ONE_MINUTE_PLAN = {
   ...DEFAULT_CADENCE_PLAN,
@@ -69,11 +73,16 @@ describe('the profile of a stopped run', () => {
   });
 });
 
-test('a new best is highlighted with its margin, and a new badge by name', async () => {
+test('a new best is highlighted with its margin', async () => {
   await finishRun(await renderWithEarlierRun());
 
   expect(screen.getByText('Highest cadence: 172 SPM')).toBeOnTheScreen();
   expect(screen.getByText('+4')).toBeOnTheScreen();
+});
+
+test('a new badge is highlighted by name', async () => {
+  await finishRun(await renderWithEarlierRun());
+
   expect(screen.getByText('170 Club')).toBeOnTheScreen();
 });
 

@@ -21,14 +21,10 @@ export function touchTapButton() {
   fireEvent.press(screen.getByTestId('metronome-tap-button'));
 }
 
-export function listClickTimes({ clickEngine }: RenderedApp, layer = 'a') {
+export function listLayerTimesSec({ clickEngine }: RenderedApp, layer = 'a') {
   return clickEngine.playedClicks
     .filter(click => click.layer === layer)
     .map(({ timeSec }) => Number(timeSec.toFixed(3)));
-}
-
-export function listSessions({ storage }: RenderedApp) {
-  return JSON.parse(storage.values.get('sessions') ?? '[]') as unknown[];
 }
 
 /** Whether the light of a beat or of a poly click, such as `beat-1` or `a-2`, is on. */

@@ -19,7 +19,7 @@ export function useDialCaption(config: MetronomeConfig, bpm: number): string {
   );
 
   const { mode, polyA, polyB } = config;
-  // On a small phone the field's own error is below the fold.
+  // On a small phone the field's own error is outside the viewport.
   if (validateMetronomeConfig(config).length > 0)
     return t('metronome.ramp.fixEnd');
   if (mode === 'poly') return t('metronome.poly.ratio', { polyA, polyB });
