@@ -24,9 +24,9 @@ export const cadence: Translation<'cadence'> = {
     rest: 'Pause',
     duringRest: 'In der Pause',
     silent: 'Stille',
-    cue: 'Takt',
+    cue: 'Klick',
     cueSpm: 'Pausen-SPM',
-    cueHint: 'Ein langsamerer Takt zum Gehen oder Traben.',
+    cueHint: 'Ein langsamerer Klick zum Gehen oder Traben.',
   },
   ramp: { startSpm: 'Start-SPM', endSpm: 'End-SPM', toEnd: 'bis {{rate}}' },
   sets: {
@@ -47,7 +47,7 @@ export const cadence: Translation<'cadence'> = {
       'Eine Rampe ändert sich höchstens um 1 SPM pro 30 Sek. Diese braucht mindestens {{minutes}} Min.',
     rampEndEqualsStart: 'Die End-SPM dürfen nicht {{rate}} sein.',
     restCueTooFast:
-      'Der Pausentakt muss langsamer sein als dein Ziel: höchstens {{rate}} SPM.',
+      'Der Klick in der Pause muss langsamer sein als dein Ziel: höchstens {{rate}} SPM.',
     setsMissing:
       'Füge einen Satz hinzu, um zu starten. Jeder hat seine eigene Kadenz und Dauer.',
     setDuration: 'Auf {{minutes}} Min. setzen',
@@ -62,18 +62,18 @@ export const cadence: Translation<'cadence'> = {
   },
   options: {
     title: 'Optionen',
-    restEndTicks: 'Ticks vor dem Pausenende',
+    restEndTicks: 'Ticks vor Pausenende',
     restEndTicksDescription: 'Drei leise Ticks kündigen den nächsten Satz an.',
     countdown: 'Countdown vor dem Start',
     countdownDescription: 'Zeit, dein Handy einzustecken. Sie zählt nicht mit.',
     countdownOff: 'Aus',
-    mixChip: 'Über anderem Ton',
-    restEndTicksChip: 'Ticks am Pausenende',
+    mixChip: 'Über Musik',
+    restEndTicksChip: 'Ticks vor Pausenende',
     countdownChip: '{{seconds}} Sek. Countdown',
   },
   finder: {
     title: 'Meine Kadenz finden',
-    description: 'Tippe im Takt deiner Schritte',
+    description: 'Tippe bei jedem Schritt mit',
     subtitle: 'Lauf wie gewohnt und tippe bei jedem Schritt.',
     tap: 'Bei jedem Schritt tippen',
     keepTapping: 'Weiter tippen',

@@ -65,7 +65,7 @@ export const common: Translation<'common'> = {
   },
   playbackBar: {
     openHint: 'Öffnet das Metronom',
-    paused: 'Pausiert',
+    paused: 'Angehalten',
     resume: 'Fortsetzen',
     stop: 'Stopp',
   },

@@ -22,7 +22,7 @@ export const metronome: Translation<'metronome'> = {
   tap: {
     button: 'Tap',
     label: 'Tap-Tempo',
-    hint: 'Tippe im Takt, um das Tempo festzulegen',
+    hint: 'Tippe bei jedem Schlag, um das Tempo festzulegen',
   },
   counters: { measure: 'Takt', beats: 'Schläge', time: 'Zeit' },
   countIn: 'Einzählen',
@@ -85,7 +85,7 @@ export const metronome: Translation<'metronome'> = {
   options: {
     title: 'Übungsoptionen',
     measureLimit: {
-      title: 'Automatisch stoppen',
+      title: 'Stopp nach',
       description: 'Endet nach einer festen Anzahl Takte',
       unsupported: 'Gilt nur für Normal und Polyrhythmus',
       measures: 'Takte',

@@ -5,7 +5,7 @@ export const run: Translation<'run'> = {
   banner: {
     countdown: 'Mach dich bereit',
     rest: 'PAUSE',
-    restCue: 'Takt: {{rate}} SPM',
+    restCue: 'Klick: {{rate}} SPM',
     nextRest: 'Danach: {{duration}} Pause',
     nextSet: 'Danach: {{duration}} mit {{rate}} SPM',
     lastSet: 'Letzter Satz',

@@ -82,8 +82,8 @@ export const session: Translation<'session'> = {
       'Die Einstellungen dieser Einheit sind nicht lesbar. Sie lässt sich deshalb nicht wiederholen.',
     tempo: 'Tempo',
     startTempo: 'Starttempo',
-    endTempo: 'Endtempo',
-    rampStep: 'Schritt',
+    endTempo: 'Zieltempo',
+    rampStep: 'Schrittweite',
     rampStepValue_one: '{{stepBpm}} BPM pro Takt',
     rampStepValue_other: '{{stepBpm}} BPM alle {{count}} Takte',
     measures_one: '{{count}} Takt',
@@ -120,13 +120,13 @@ export const session: Translation<'session'> = {
   notices: {
     saved: 'Einheit gespeichert',
     newBest: 'Neuer Rekord: {{name}}',
-    badgeEarned: 'Abzeichen: {{name}}',
+    badgeEarned: 'Neues Abzeichen: {{name}}',
     saveFailed: 'Einheit nicht gespeichert',
     saveFailedAgain: 'Einheit wieder nicht gespeichert',
     saveFailedAgainMessage:
       'Gib Speicherplatz frei und versuch es im Verlauf erneut. Corrente versucht es auch beim nächsten Start.',
     writeFailed: 'Änderung nicht gespeichert',
-    storageMessage: 'Vielleicht ist der Speicher deines Handys voll.',
+    storageMessage: 'Vielleicht ist der Speicher deines Geräts voll.',
     recovered_one: 'Einheit wiederhergestellt',
     recovered_other: '{{count}} Einheiten wiederhergestellt',
     recoveredMessage:

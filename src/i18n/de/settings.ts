@@ -11,14 +11,14 @@ export const settings: Translation<'settings'> = {
     groupLabel: 'Takte zum Einzählen',
   },
   flash: 'Lichtsignal',
-  vibrate: 'Im Takt vibrieren',
+  vibrate: 'Pro Schlag vibrieren',
   keepAwake: 'Bildschirm anlassen',
   mixAudio: {
     label: 'Über Musik abspielen',
     iosCaption:
       'Musik läuft weiter, aber ohne Steuerung auf dem Sperrbildschirm.',
     androidCaption:
-      'Musik läuft weiter, aber ein Anruf pausiert den Takt nicht.',
+      'Musik läuft weiter, aber ein Anruf hält den Klick nicht an.',
   },
   audioDelay: {
     label: 'Tonverzögerung',

@@ -58,15 +58,15 @@ export const history = {
     beatsUnit: 'beats',
     longestSession: {
       name: 'Longest session',
-      emptyMessage: 'Your longest practice or run will show up here.',
+      emptyMessage: 'Your longest session will show up here.',
     },
     highestCadence: {
       name: 'Highest cadence',
-      emptyMessage: 'Go for a run to set your first cadence record.',
+      emptyMessage: 'Go for a run to set your first personal best.',
     },
     mostBeats: {
       name: 'Most beats',
-      emptyMessage: 'Play the metronome to set your first beat record.',
+      emptyMessage: 'Play the metronome to set your first personal best.',
     },
   },
   badges: {

@@ -14,7 +14,7 @@ export const metronome = {
     user: 'Paused.',
     focusLoss: 'Paused by a call or another app.',
     headphonesDisconnected: 'Paused because your headphones disconnected.',
-    outputFailure: 'Paused because the sound stopped working.',
+    outputFailure: 'Paused because the sound stopped.',
     appClosed: 'Paused because Corrente was closed.',
   },
   tap: {

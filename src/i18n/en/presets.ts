@@ -2,7 +2,7 @@ export const presets = {
   metronome: {
     title: 'Presets',
     emptyTitle: 'No presets yet',
-    emptyMessage: 'Save the current setup to bring it back with one tap.',
+    emptyMessage: 'Save the current settings to bring them back with one tap.',
     createTitle: 'New preset',
     namePlaceholder: 'Warm-up scales',
   },

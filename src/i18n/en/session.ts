@@ -50,7 +50,7 @@ export const session = {
   },
   summary: {
     newBest: 'New personal best',
-    badgeEarned: 'Badge earned',
+    badgeEarned: 'New badge',
     streak: '{{count}}-day streak',
     noStreak: 'A minute a day starts a streak',
     todayTotal: '{{duration}} today',
