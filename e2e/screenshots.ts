@@ -12,6 +12,10 @@ const SMALL_PHONE = {
   viewport: { width: 320, height: 568 },
   insets: { top: 20, bottom: 0 },
 };
+const ANDROID_PHONE = {
+  viewport: { width: 360, height: 780 },
+  insets: { top: 24, bottom: 24 },
+};
 const TABLET = {
   viewport: { width: 820, height: 1180 },
   insets: { top: 24, bottom: 20 },
@@ -32,6 +36,7 @@ const VARIANTS: Variant[] = [
   { name: 'small-dark', ...SMALL_PHONE, colorScheme: 'dark' },
   { name: 'phone-german', ...PHONE, locale: 'de-DE' },
   { name: 'phone-large-text', ...PHONE, fontScale: '2' },
+  { name: 'android-light', ...ANDROID_PHONE, isMainOnly: true },
   { name: 'tablet-light', ...TABLET, isMainOnly: true },
   { name: 'tablet-dark', ...TABLET, colorScheme: 'dark', isMainOnly: true },
 ];

@@ -5,7 +5,7 @@ export type Scene = {
   name: string;
   /** Without it the app starts as a fresh install. */
   scenario?: 'sample' | 'large';
-  /** A main screen is also photographed on a tablet. */
+  /** A main screen is also photographed on a tablet and a 360 pt phone. */
   isMain?: boolean;
   /** Drives the app from launch to the state. It finds controls by test id, so it works in every language. */
   arrange: (page: Page) => Promise<void>;

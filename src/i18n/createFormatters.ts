@@ -17,7 +17,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
-  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'long' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

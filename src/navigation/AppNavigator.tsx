@@ -10,6 +10,7 @@ import { useApplication } from '@/hooks/useApplication';
 import { shouldShowRun } from '@/screens/run/endedRuns';
 import { OverlayHost } from '@/ui/OverlayHost';
 import { ToastProvider } from '@/ui/toast/ToastProvider';
+import { ToastStack } from '@/ui/toast/ToastStack';
 
 import { RootStack } from './RootStack';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -33,7 +34,10 @@ export function AppNavigator(): ReactElement {
       <ToastProvider>
         <OverlayHost>
           <RootStack />
+          <ToastStack toastType="result" />
         </OverlayHost>
+        {/* Above the sheets and dialogs, whose own writes can fail. */}
+        <ToastStack toastType="error" />
         <NoticeToasts />
       </ToastProvider>
       <BeatFlash />

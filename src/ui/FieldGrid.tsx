@@ -6,23 +6,23 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-/** Two 44 pt buttons and a five-character value at the default text size. */
-const MIN_COLUMN_WIDTH = 146;
+/** Two 44 pt buttons and a five-character value at the default text size. Two fit a 360 pt phone. */
+const MIN_COLUMN_WIDTH = 139;
 
 type FieldGridProps = { children: ReactNode };
 
-/** Lays fields out side by side, and stacks them on a narrow screen or at a large text size. */
+/** Lays fields out in two columns, and stacks them on a narrow screen or at a large text size. */
 export function FieldGrid({ children }: FieldGridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const flexBasis = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-2.5">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2.5">
       {Children.toArray(children)
         .filter(isValidElement)
         .map(field => (
           <View
             key={field.key}
-            className="shrink grow justify-end"
+            className="min-w-[40%] shrink grow justify-end"
             style={{ flexBasis }}
           >
             {field}

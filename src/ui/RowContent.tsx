@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { useIsWidthConstrained } from './useIsWidthConstrained';
 
 export type RowContentProps = {
   label: string;
@@ -22,9 +23,10 @@ export function RowContent({
   isDestructive = false,
   children,
 }: RowContentProps): ReactElement {
+  const isWidthConstrained = useIsWidthConstrained();
   return (
     <View className="min-h-13 flex-row items-center gap-3 py-1.5">
-      {icon && <IconBadge icon={icon} size="small" />}
+      {icon && !isWidthConstrained && <IconBadge icon={icon} size="small" />}
       <View className="flex-1 py-1">
         <Text
           variant="row"

@@ -47,7 +47,7 @@ export function Slider({
           testID={testID}
           // HeroUI sets "slider", which iOS maps to no trait and prefers to "adjustable".
           role={undefined}
-          className="size-6.5! rounded-full! bg-thumb! shadow-md"
+          className="size-6.5! rounded-full! border border-track bg-thumb! shadow-md"
           {...getAdjustableProps({ label, value, valueText, range, onStep })}
         >
           <View />

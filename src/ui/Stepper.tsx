@@ -3,10 +3,17 @@ import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { twJoin } from 'tailwind-merge';
 
-import type { NumberFormat, NumberRange } from './numberFormats';
+import {
+  INTEGER_FORMAT,
+  type NumberFormat,
+  type NumberRange,
+} from './numberFormats';
 import { NumberInput } from './NumberInput';
 import { StepButton } from './StepButton';
 import { Text } from './Text';
+
+/** A longer value, such as 60:00, fits between the buttons only in smaller type. */
+const MAX_LARGE_TEXT_LENGTH = 4;
 
 type StepperProps = {
   label: string;
@@ -29,7 +36,7 @@ export function Stepper({
   range,
   onChange,
   step = 1,
-  format,
+  format = INTEGER_FORMAT,
   isInvalid = false,
   disabled = false,
   testID,
@@ -61,7 +68,11 @@ export function Stepper({
           format={format}
           onChange={onChange}
           readOnly={disabled}
-          variant="heading"
+          variant={
+            format.formatValue(value).length > MAX_LARGE_TEXT_LENGTH
+              ? 'action'
+              : 'heading'
+          }
           color={isInvalid ? 'danger' : 'foreground'}
           className="min-h-11 w-0 flex-1"
           testID={`${testID}-input`}

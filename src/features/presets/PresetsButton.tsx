@@ -6,8 +6,7 @@ import type { PresetRecord } from '@/application/presets/createPresetWorkflow';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
-import { useHasLargeText } from '@/ui/useHasLargeText';
-import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
+import { useIsWidthConstrained } from '@/ui/useIsWidthConstrained';
 
 import { PresetManager, type PresetManagerProps } from './PresetManager';
 
@@ -24,8 +23,7 @@ export function PresetsButton<T extends PresetRecord>(
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`presets.${props.tool}.title`);
   const closeSheet = (): void => setIsOpen(false);
-  const isNarrow = useIsNarrowWindow();
-  const isIconOnly = useHasLargeText() || isNarrow;
+  const isIconOnly = useIsWidthConstrained();
   const buttonProps = {
     label: title,
     icon: Bookmark,

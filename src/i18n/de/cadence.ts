@@ -11,6 +11,7 @@ export const cadence: Translation<'cadence'> = {
   },
   start: 'Lauf starten',
   targetSpm: 'Ziel-SPM',
+  invalidCaption: 'Plan prüfen',
   perFoot: '{{rate}} pro Fuß',
   durationMin: 'Dauer (Min.)',
   commonDurations: 'Übliche Laufzeiten',

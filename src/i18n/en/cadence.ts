@@ -9,6 +9,7 @@ export const cadence = {
   },
   start: 'Start run',
   targetSpm: 'Target SPM',
+  invalidCaption: 'Fix the plan',
   perFoot: '{{rate}} per foot',
   durationMin: 'Duration (min)',
   commonDurations: 'Common durations',

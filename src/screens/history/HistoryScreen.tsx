@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/ui/Screen';
 import { ScreenTitle } from '@/ui/ScreenTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { useHasLargeText } from '@/ui/useHasLargeText';
-import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
+import { useIsWidthConstrained } from '@/ui/useIsWidthConstrained';
 
 import {
   HISTORY_VIEWS,
@@ -16,8 +15,7 @@ import { LoadingIndicator } from './components/LoadingIndicator';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
-  const isNarrow = useIsNarrowWindow();
+  const isWidthConstrained = useIsWidthConstrained();
   const [view, setView] = useState<HistoryView>('sessions');
 
   // The content's first render may read every session, so the tab opens one frame before it.
@@ -43,7 +41,7 @@ export function HistoryScreen(): ReactElement {
             }))}
             value={view}
             onChange={setView}
-            isDense={isNarrow || hasLargeText}
+            isDense={isWidthConstrained}
             testID="history-view"
           />
         </>

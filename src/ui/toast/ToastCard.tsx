@@ -8,20 +8,25 @@ import Animated, {
   FadeInUp,
   FadeOut,
 } from 'react-native-reanimated';
+import { twJoin } from 'tailwind-merge';
 
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 
 import type { Toast } from './toastContext';
 
 const VISIBLE_MS = 8000;
+/** For a toast that has only a title. */
+const BRIEF_VISIBLE_MS = 3000;
 
 type ToastCardProps = { toast: Toast; onHide: (id: string) => void };
 
 export function ToastCard({ toast, onHide }: ToastCardProps): ReactElement {
   const { t } = useTranslation();
   const { title, message, action, isError = false } = toast;
+  const hasLargeText = useHasLargeText();
   const isPersistent = isError && action !== undefined;
 
   useEffect(() => {
@@ -29,7 +34,9 @@ export function ToastCard({ toast, onHide }: ToastCardProps): ReactElement {
       `${toast.title}. ${toast.message ?? ''}`,
     );
     if (isPersistent) return;
-    const timeout = setTimeout(() => onHide(toast.id), VISIBLE_MS);
+    const visibleMs =
+      toast.message === undefined ? BRIEF_VISIBLE_MS : VISIBLE_MS;
+    const timeout = setTimeout(() => onHide(toast.id), visibleMs);
     return () => clearTimeout(timeout);
   }, [toast, isPersistent, onHide]);
 
@@ -46,12 +53,15 @@ export function ToastCard({ toast, onHide }: ToastCardProps): ReactElement {
       <View
         role="alert"
         testID={`toast-${toast.id}`}
-        className="flex-row flex-wrap items-center justify-end rounded-tile bg-inverse px-2 shadow-lg"
+        className="-mx-0.5 flex-row flex-wrap items-center justify-end rounded-3xl border-2 border-background bg-inverse px-2 shadow-lg"
       >
         <Pressable
           disabled={isPersistent}
           onPress={() => hideAndCall(toast.onPress)}
-          className="min-h-15 shrink grow basis-36 flex-row items-center gap-3 px-2 py-2.5"
+          className={twJoin(
+            'min-h-15 shrink grow flex-row items-center gap-3 px-2 py-2.5',
+            hasLargeText ? 'basis-full' : 'basis-32',
+          )}
         >
           {isError && <Icon icon={CircleAlert} color="inverse-accent" />}
           <View className="flex-1">

@@ -1,20 +1,16 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_CLASS } from '@/ui/theme/layout';
-
-import { ToastCard } from './ToastCard';
-import { ToastContext, type Toast, type ToastControls } from './toastContext';
-
-const TOP_MARGIN = 8;
-/** The tab bar and a screen's pinned action, which a toast never covers. */
-const BOTTOM_MARGIN = 138;
+import {
+  ToastContext,
+  VisibleToastsContext,
+  type Toast,
+  type ToastControls,
+} from './toastContext';
 
 type ToastProviderProps = { children: ReactNode };
 
+/** Holds the visible toasts, which ToastStack draws. */
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState<Toast[]>([]);
   const controls = useMemo<ToastControls>(
     () => ({
@@ -29,30 +25,9 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
     }),
     [],
   );
-  const renderToast = (toast: Toast): ReactElement => (
-    <ToastCard key={toast.id} toast={toast} onHide={controls.hideToast} />
-  );
-
   return (
     <ToastContext value={controls}>
-      {children}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-0"
-        style={{
-          top: insets.top + TOP_MARGIN,
-          bottom: insets.bottom + BOTTOM_MARGIN,
-        }}
-      >
-        <View
-          pointerEvents="box-none"
-          className={`${COLUMN_CLASS} flex-1 gap-2`}
-        >
-          {toasts.filter(toast => toast.isError).map(renderToast)}
-          <View pointerEvents="none" className="flex-1" />
-          {toasts.filter(toast => !toast.isError).map(renderToast)}
-        </View>
-      </View>
+      <VisibleToastsContext value={toasts}>{children}</VisibleToastsContext>
     </ToastContext>
   );
 }

@@ -20,6 +20,8 @@ export type ToastControls = {
 
 export const ToastContext = createContext<ToastControls | null>(null);
 
+export const VisibleToastsContext = createContext<Toast[]>([]);
+
 export function useToast(): ToastControls {
   const controls = useContext(ToastContext);
   if (!controls) throw new Error('useToast requires a ToastProvider ancestor');

@@ -200,3 +200,15 @@ test('the launch on a store of a newer release asks for an update', async () => 
 
   expect(screen.getByText('Update Corrente to keep saving')).toBeOnTheScreen();
 });
+
+it('draws the snackbar below an open sheet', async () => {
+  const app = await renderApp();
+  await pressControls('metronome-start-button');
+  await app.advanceClock(6);
+  await pressControls('metronome-stop-button');
+  expect(screen.getByText('Session saved')).toBeOnTheScreen();
+
+  await pressControls('metronome-presets-button');
+
+  expect(screen.queryByText('Session saved')).toBeNull();
+});
