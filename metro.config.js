@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withUniwindConfig } = require('uniwind/metro');
+const { createMetroConfig } = require('./scripts/createMetroConfig');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
-  cssEntryFile: './src/global.css',
-  dtsFile: './src/uniwind.d.ts',
-});
+module.exports = createMetroConfig(__dirname);
