@@ -22,12 +22,13 @@ const unitProject = {
 };
 
 /** `*.test.tsx` files: the whole app, rendered with one platform's modules. */
-function createScreenProject(displayName, preset) {
+function createScreenProject(
+  displayName,
+  { watchPlugins: _watchPlugins, ...preset },
+) {
   return {
     ...preset,
     displayName,
-    // The preset sets this global option, which a project may not have.
-    watchPlugins: undefined,
     roots,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
