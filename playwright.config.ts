@@ -10,6 +10,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  maxFailures: 10,
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -34,7 +35,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `node scripts/runExpo.mjs serve dev --port ${PORT}`,
+        command: `node scripts/runExpo.mjs serve dev/dist --port ${PORT}`,
         port: PORT,
       },
 });
