@@ -44,7 +44,7 @@ export const session: Translation<'session'> = {
     title: 'Noch nicht gespeichert',
     message:
       'Die Einheit zählt erst nach dem Speichern für Serie, Rekorde und Abzeichen.',
-    retry: 'Erneut versuchen',
+    retry: 'Nochmal',
   },
   missing: {
     title: 'Diese Einheit gibt es nicht mehr',
