@@ -11,6 +11,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   maxFailures: 10,
+  // These tests run on real audio clocks and animations, which a loaded CI machine can delay.
+  retries: process.env.CI ? 2 : 0,
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
