@@ -36,8 +36,8 @@
     flex: none;
     width: 390px;
     height: min(844px, 100vh - 24px);
-    padding-top: 28px;
-    border-radius: 44px;
+    padding-top: 16px;
+    border-radius: 28px;
     box-shadow: 0 0 0 8px #1b1a18;
   }
 
