@@ -9,7 +9,7 @@ import {
   createPlaybackStore,
   type PlaybackStore,
 } from '@/stores/playbackStore';
-import type { PresetState } from '@/stores/presetStore';
+import { selectLoadedPreset, type PresetState } from '@/stores/presetStore';
 
 import { createUserData, type UserData } from './createUserData';
 import { createPlaybackController } from './playback/createPlaybackController';
@@ -28,14 +28,8 @@ export type Application = UserData & {
 };
 
 /** The current record under the name of its preset, which History shows. */
-function selectNamedCurrent<T extends Preset>({
-  current,
-  presets,
-}: PresetState<T>): T {
-  return {
-    ...current,
-    name: presets.find(({ id }) => id === current.presetId)?.name ?? null,
-  };
+function selectNamedCurrent<T extends Preset>(state: PresetState<T>): T {
+  return { ...state.current, name: selectLoadedPreset(state)?.name ?? null };
 }
 
 function createApplication(services: Services): Application {

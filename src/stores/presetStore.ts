@@ -12,3 +12,11 @@ export type PresetState<T extends Preset> = {
 };
 
 export type PresetStore<T extends Preset> = StoreApi<PresetState<T>>;
+
+/** The preset that the current record was loaded from or saved as. */
+export function selectLoadedPreset<T extends Preset>({
+  current,
+  presets,
+}: PresetState<T>): NamedPreset<T> | undefined {
+  return presets.find(({ id }) => id === current.presetId);
+}

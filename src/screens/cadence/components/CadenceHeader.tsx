@@ -12,6 +12,7 @@ import { PresetsButton } from '@/features/presets/PresetsButton';
 import { useApplication } from '@/hooks/useApplication';
 import { useForegroundStore } from '@/hooks/useForegroundStore';
 import { useLocale } from '@/hooks/useLocale';
+import { selectLoadedPreset } from '@/stores/presetStore';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { ScreenTitle } from '@/ui/ScreenTitle';
@@ -27,8 +28,7 @@ export function CadenceHeader({
   const { cadencePlans } = useApplication();
   const planName = useForegroundStore(
     cadencePlans.store,
-    ({ current, presets }) =>
-      presets.find(({ id }) => id === current.presetId)?.name,
+    state => selectLoadedPreset(state)?.name,
   );
 
   const describePlan = (plan: CadencePlan): PresetDescription => {
